@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Daysack</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      html {
+        background: #8d9691;
+      }
+      /* Holds the app at phone width. The transform also confines its fixed-position modals. */
+      body {
+        max-width: 430px;
+        margin: 0 auto !important;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      /* A phone draws no focus outline around a text field and no permanent scroll bar. */
+      input,
+      textarea {
+        outline: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

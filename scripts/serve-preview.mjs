@@ -1,0 +1,12 @@
+// Serves the exported browser preview on loopback for browser tests, screenshots and benchmarks.
+import { createServer } from 'node:http';
+
+import handleRequest from 'serve-handler';
+
+const PORT = 8090;
+const OPTIONS = { public: 'dev/dist', rewrites: [{ source: '**', destination: '/index.html' }] };
+
+createServer((request, response) => handleRequest(request, response, OPTIONS)).listen(
+  PORT,
+  '127.0.0.1',
+);

@@ -1,0 +1,89 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RowGroupCell } from './card';
+import { GUTTER } from './screen';
+import { SectionHeader, type SectionHeaderProps } from './section-header';
+
+export type ListSection<Row> = { key: string; header?: SectionHeaderProps; rows: readonly Row[] };
+
+type ListItem<Row> =
+  | { type: 'header'; key: string; header: SectionHeaderProps }
+  | { type: 'row'; key: string; row: Row; isFirst: boolean; isLast: boolean };
+
+type SectionListProps<Row> = {
+  /** A section without rows is left out. */
+  sections: readonly ListSection<Row>[];
+  getRowKey: (row: Row) => string;
+  /** Rows are recycled, so a row component must reset its state when its record changes. */
+  renderRow: (row: Row) => ReactElement;
+  /** `grouped` joins a section's rows into one card. With `spaced`, each row is its own card. */
+  layout?: 'grouped' | 'spaced';
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  bottomPadding?: number;
+  onEndReached?: () => void;
+};
+
+function flattenSection<Row>(
+  { key, header, rows }: ListSection<Row>,
+  getRowKey: (row: Row) => string,
+): ListItem<Row>[] {
+  const rowItems = rows.map((row, index): ListItem<Row> => ({
+    type: 'row',
+    key: `${key}/${getRowKey(row)}`,
+    row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+
+  return header && rows.length > 0 ? [{ type: 'header', key, header }, ...rowItems] : rowItems;
+}
+
+/** A virtualised list of sections that fills the screen between its gutters. */
+export function SectionList<Row>({
+  sections,
+  getRowKey,
+  renderRow,
+  layout = 'grouped',
+  header,
+  footer,
+  emptyState,
+  bottomPadding = GUTTER,
+  onEndReached,
+}: SectionListProps<Row>): ReactElement {
+  function renderItem({ item }: ListRenderItemInfo<ListItem<Row>>): ReactElement {
+    if (item.type === 'header') {
+      return <SectionHeader {...item.header} />;
+    }
+    if (layout === 'spaced') {
+      return <View className={item.isFirst ? '' : 'pt-3'}>{renderRow(item.row)}</View>;
+    }
+
+    return (
+      <RowGroupCell isFirst={item.isFirst} isLast={item.isLast}>
+        {renderRow(item.row)}
+      </RowGroupCell>
+    );
+  }
+
+  return (
+    <FlashList
+      data={sections.flatMap((section) => flattenSection(section, getRowKey))}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomPadding }}
+      // With the default behaviour, a new first row is inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={onEndReached}
+    />
+  );
+}

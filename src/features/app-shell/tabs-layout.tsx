@@ -1,0 +1,22 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { useFlag } from '@/lib/services/use-flag';
+
+import { TabBar, TABS } from './tab-bar';
+
+export function TabsLayout(): ReactElement {
+  const isOnboarded = useFlag('onboardedAt') !== null;
+  if (!isOnboarded) {
+    return <Redirect href="/onboarding" />;
+  }
+
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,3 @@
+import type { FlagStore } from '@/lib/services/types';
+
+export function applyStoredAppearance(_flagStore: FlagStore): void {}

@@ -1,0 +1,26 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { ServicesContext } from '@/lib/services/context';
+import { CalendarSheet } from '@dev/stand-ins/calendar-sheet';
+import { OptionSheet } from '@dev/stand-ins/option-sheet';
+
+/** Renders the real routes at `initialUrl` and waits for start-up to finish. */
+export async function renderApp(initialUrl: string, testServices) {
+  const services = { DatePicker: CalendarSheet, OptionPicker: OptionSheet, ...testServices };
+
+  const result = renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await screen.findAllByRole('heading');
+
+  return result;
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,55 @@
+import { screen } from 'expo-router/testing-library';
+
+import { pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+it('opens the Events tab', async () => {
+  await renderApp('/', await createTestServices());
+
+  expect(screen.getByRole('tab', { name: 'Events', selected: true })).toBeOnTheScreen();
+});
+
+it('shows an error screen when the database cannot be read', async () => {
+  const services = await createTestServices();
+  services.database.failStatements('user_version');
+
+  await renderApp('/', services);
+
+  expect(screen.getByText('Couldn’t open your records')).toBeOnTheScreen();
+});
+
+it('starts after Retry once the database is readable', async () => {
+  const services = await createTestServices();
+  services.database.beforeStatement.mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  await renderApp('/', services);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('heading', { name: 'Events' })).toBeOnTheScreen();
+});
+
+it('asks for an app update when the schema is newer', async () => {
+  const services = await createTestServices();
+  services.database.connection.pragma('user_version = 99');
+
+  await renderApp('/', services);
+
+  expect(screen.getByText(/saved by a newer Daysack/)).toBeOnTheScreen();
+});
+
+it('deletes an API key left by an earlier install', async () => {
+  const services = await createTestServices({ apiKey: 'previous-key' });
+  services.flagStore.deleteFlag('onboardedAt');
+
+  await renderApp('/', services);
+
+  expect(await services.secretStore.getApiKey()).toBeNull();
+});
+
+it('leads from an unknown link to the Events tab', async () => {
+  await renderApp('/no-such-screen', await createTestServices());
+
+  await pressButton('Go to Events');
+
+  expect(await screen.findByRole('heading', { name: 'Events' })).toBeOnTheScreen();
+});
