@@ -1,0 +1,50 @@
+import type { FileStore, ImageSize } from './services/file-types';
+import type { Services } from './services/types';
+import { UserError } from './user-error';
+
+const MAX_LONG_EDGE_PX = 2000;
+
+/** Takes precedence over MAX_LONG_EDGE_PX, so that a long e-receipt stays legible. */
+const MIN_SHORT_EDGE_PX = 720;
+
+const LOW_SPACE_BYTES = 20 * 1024 ** 2;
+
+const FULL_DISK_MESSAGE = 'Your phone is out of space. Free some, then try again.';
+const UNREADABLE_MESSAGE = 'The image couldn’t be opened. Try another one, or take a new photo.';
+
+export type ReceiptImage = ImageSize & { uri: string };
+
+function getTargetWidth({ width, height }: ImageSize): number {
+  const widthAtMaxLongEdge = Math.floor((width * MAX_LONG_EDGE_PX) / Math.max(width, height));
+  const widthAtMinShortEdge = Math.ceil((width * MIN_SHORT_EDGE_PX) / Math.min(width, height));
+
+  return Math.min(width, Math.max(widthAtMaxLongEdge, widthAtMinShortEdge));
+}
+
+/** The native modules have no error code for a full disk, so the free space identifies it. */
+export async function createImageError(fileStore: FileStore, cause: unknown): Promise<UserError> {
+  const freeBytes = await fileStore.getFreeBytes();
+
+  return new UserError(`Image processing failed: freeBytes=${freeBytes}`, {
+    userMessage: freeBytes < LOW_SPACE_BYTES ? FULL_DISK_MESSAGE : UNREADABLE_MESSAGE,
+    cause,
+  });
+}
+
+/**
+ * Writes an upright, resized JPEG without EXIF data to the cache, or rejects with a UserError. In
+ * both cases it deletes `pickedUri`, which can hold a GPS position.
+ */
+export async function prepareReceiptImage(
+  { fileStore, imageResizer }: Services,
+  pickedUri: string,
+): Promise<ReceiptImage> {
+  try {
+    return await imageResizer.resizeImage(pickedUri, getTargetWidth);
+  } catch (error) {
+    throw await createImageError(fileStore, error);
+  } finally {
+    // A failed deletion must not discard the result. Start-up clears the picker's cache directory.
+    await Promise.allSettled([fileStore.deleteFile(pickedUri)]);
+  }
+}
