@@ -1,0 +1,28 @@
+import { parseScaledInteger } from '@/lib/decimal';
+
+const PENCE_SUFFIX_PATTERN = /(pence|p)$/i;
+
+export type MmaJourney = { distanceTenthsOfMile: number; mmaPencePer100Miles: number };
+
+/** JSP 752 para 06.0415: MMA is paid on whole miles, and a half rounds up. */
+export function getPayableMiles(distanceTenthsOfMile: number): number {
+  return Math.round(distanceTenthsOfMile / 10);
+}
+
+/** The Motor Mileage Allowance for one journey, rounded half up to a penny. */
+export function calculateMmaPence({
+  distanceTenthsOfMile,
+  mmaPencePer100Miles,
+}: MmaJourney): number {
+  return Math.round((getPayableMiles(distanceTenthsOfMile) * mmaPencePer100Miles) / 100);
+}
+
+/** Parses typed pence a mile: "18.75p" gives 1875. Returns null for any other form of text. */
+export function parseMmaRate(text: string): number | null {
+  return parseScaledInteger(text.trim().replace(PENCE_SUFFIX_PATTERN, ''), 2);
+}
+
+/** 2500 gives "25p" and 1875 gives "18.75p". */
+export function formatMmaRate(mmaPencePer100Miles: number): string {
+  return `${mmaPencePer100Miles / 100}p`;
+}
