@@ -1,8 +1,11 @@
+import type { ClaimStatus } from '@/lib/claim-status';
 import { parseScaledInteger } from '@/lib/decimal';
 
 const PENCE_SUFFIX_PATTERN = /(pence|p)$/i;
 
 export type MmaJourney = { distanceTenthsOfMile: number; mmaPencePer100Miles: number };
+
+export type MmaTotals = { mmaPenceByStatus: Record<ClaimStatus, number>; unpaidMmaPence: number };
 
 /** JSP 752 para 06.0415: MMA is paid on whole miles, and a half rounds up. */
 export function getPayableMiles(distanceTenthsOfMile: number): number {
@@ -15,6 +18,17 @@ export function calculateMmaPence({
   mmaPencePer100Miles,
 }: MmaJourney): number {
   return Math.round((getPayableMiles(distanceTenthsOfMile) * mmaPencePer100Miles) / 100);
+}
+
+export function calculateMmaTotals(
+  journeyGroups: readonly (MmaJourney & { status: ClaimStatus; journeyCount: number })[],
+): MmaTotals {
+  const mmaPenceByStatus = { draft: 0, submitted: 0, paid: 0 };
+  for (const group of journeyGroups) {
+    mmaPenceByStatus[group.status] += calculateMmaPence(group) * group.journeyCount;
+  }
+
+  return { mmaPenceByStatus, unpaidMmaPence: mmaPenceByStatus.draft + mmaPenceByStatus.submitted };
 }
 
 /** Parses typed pence a mile: "18.75p" gives 1875. Returns null for any other form of text. */

@@ -1,0 +1,1 @@
+export { OtherPaymentsScreen as default } from '@/features/mileage/breakdown/other-payments-screen';
