@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -26,6 +27,8 @@ export function usePagedQuery<Row>(
     getNextPageParam: (lastPage, pages) =>
       lastPage.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE,
     select: flattenPages,
+    // The previous rows stay on screen while a new filter or search loads.
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type FormField, getFieldError } from './field';
@@ -6,17 +6,20 @@ import { FieldError } from './field-error';
 import { Text } from '../ui/text';
 import { TextInput, type TextInputProps } from '../ui/text-input';
 
-type TextRowProps = TextInputProps & {
+export type TextRowProps = TextInputProps & {
   field: FormField<string>;
   label: string;
   /** For a row whose section header already shows the label. */
   isLabelHidden?: boolean;
+  /** A badge after the label. */
+  accessory?: ReactNode;
 };
 
 export function TextRow({
   field,
   label,
   isLabelHidden = false,
+  accessory,
   ...inputProps
 }: TextRowProps): ReactElement {
   return (
@@ -27,6 +30,7 @@ export function TextRow({
             {label}
           </Text>
         )}
+        {accessory}
         <TextInput
           aria-label={label}
           value={field.state.value}

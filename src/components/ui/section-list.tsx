@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { RowGroupCell } from './card';
@@ -24,6 +24,8 @@ type SectionListProps<Row> = {
   footer?: ReactElement;
   emptyState?: ReactElement;
   bottomPadding?: number;
+  /** The list scrolls to its top when this changes, as for a new search. */
+  scrollResetKey?: string;
   onEndReached?: () => void;
 };
 
@@ -52,8 +54,17 @@ export function SectionList<Row>({
   footer,
   emptyState,
   bottomPadding = GUTTER,
+  scrollResetKey,
   onEndReached,
 }: SectionListProps<Row>): ReactElement {
+  const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollResetKey]);
+
   function renderItem({ item }: ListRenderItemInfo<ListItem<Row>>): ReactElement {
     if (item.type === 'header') {
       return <SectionHeader {...item.header} />;
@@ -71,6 +82,7 @@ export function SectionList<Row>({
 
   return (
     <FlashList
+      ref={listRef}
       data={sections.flatMap((section) => flattenSection(section, getRowKey))}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -54,3 +54,5 @@ export const customRates = sqliteTable(
 );
 
 export type CustomRateRecord = typeof customRates.$inferSelect;
+
+export type AllowanceRateRecord = typeof allowanceRates.$inferSelect;

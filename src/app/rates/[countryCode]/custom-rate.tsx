@@ -1,0 +1,1 @@
+export { CustomRateScreen as default } from '@/features/rates/custom-rate-screen';

@@ -1,0 +1,1 @@
+export { AllowanceGuideScreen as default } from '@/features/rates/allowance-guide-screen';

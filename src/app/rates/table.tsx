@@ -1,0 +1,1 @@
+export { RateTableScreen as default } from '@/features/rates/rate-table-screen';

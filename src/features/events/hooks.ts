@@ -1,0 +1,97 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getRateCatalog } from '@/features/rates/queries';
+import type { RateCatalog } from '@/features/rates/rate-lookup';
+import type { EventRecord } from '@/lib/database/schema/events';
+import { type PagedQuery, usePagedQuery } from '@/lib/paged-query';
+import { useServices } from '@/lib/services/context';
+import { useToday } from '@/lib/today';
+
+import type { EventDates } from './event-dates';
+import { type EventInput, saveEvent } from './mutations';
+import {
+  type EventSummary,
+  findEvent,
+  getEventSummary,
+  listEvents,
+  listFinishedEvents,
+  listOverlappingEvents,
+  listUnfinishedEvents,
+} from './queries';
+
+/** `event` is null for a new event. */
+export type EventFormData = { event: EventRecord | null; catalog: RateCatalog };
+
+/** Resolves to null when eventId is null or the event does not exist. */
+export function useEventSummary(eventId: string | null): UseQueryResult<EventSummary | null> {
+  const { database } = useServices();
+
+  return useQuery({
+    queryKey: ['events', 'summary', eventId],
+    queryFn: () => (eventId === null ? null : getEventSummary(database, eventId)),
+  });
+}
+
+export function useUnfinishedEvents(): UseQueryResult<EventSummary[]> {
+  const { database } = useServices();
+  const today = useToday();
+
+  return useQuery({
+    queryKey: ['events', 'unfinished', today],
+    queryFn: () => listUnfinishedEvents(database, today),
+  });
+}
+
+export function useFinishedEvents(): PagedQuery<EventSummary> {
+  const { database } = useServices();
+  const today = useToday();
+
+  return usePagedQuery(['events', 'finished', today], (range) =>
+    listFinishedEvents(database, today, range),
+  );
+}
+
+export function useEvents(): PagedQuery<EventRecord> {
+  const { database } = useServices();
+
+  return usePagedQuery(['events', 'all'], (range) => listEvents(database, range));
+}
+
+export function useOverlappingEvents(
+  { startDate, endDate }: EventDates,
+  ownEventId: string | null,
+): UseQueryResult<EventRecord[]> {
+  const { database } = useServices();
+
+  return useQuery({
+    queryKey: ['events', 'overlapping', startDate, endDate, ownEventId],
+    queryFn: () => listOverlappingEvents(database, { startDate, endDate }, ownEventId),
+    enabled: startDate <= endDate,
+  });
+}
+
+/** Resolves to null when eventId names an event that does not exist. */
+export function useEventFormData(eventId: string | null): UseQueryResult<EventFormData | null> {
+  const { database } = useServices();
+
+  return useQuery({
+    queryKey: ['events', 'form', eventId],
+    async queryFn() {
+      const event = eventId === null ? null : await findEvent(database, eventId);
+      const isMissing = eventId !== null && event === null;
+
+      return isMissing ? null : { event, catalog: await getRateCatalog(database) };
+    },
+  });
+}
+
+export function useSaveEvent(eventId: string | null): UseMutationResult<string, Error, EventInput> {
+  const services = useServices();
+
+  return useMutation({ mutationFn: (input) => saveEvent(services, eventId, input) });
+}
