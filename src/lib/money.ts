@@ -25,3 +25,8 @@ export function formatPenceAsDecimal(amountPence: number): string {
 export function formatBalance(balancePence: number): string {
   return `${formatPence(Math.abs(balancePence))} ${balancePence < 0 ? 'over' : 'left'}`;
 }
+
+/** For a figure whose label already says "left": 1200 gives "£12.00" and -1200 gives "£12.00 over". */
+export function formatRemaining(remainingPence: number): string {
+  return remainingPence < 0 ? formatBalance(remainingPence) : formatPence(remainingPence);
+}

@@ -1,1 +1,1 @@
-export { EventsScreen as default } from '@/features/event-overview/events-screen';
+export { EventsScreen as default } from '@/features/event-overview/list/events-screen';

@@ -7,14 +7,26 @@ import { Touchable } from './touchable';
 export type SectionHeaderProps = {
   title: string;
   detail?: string;
+  /** Reduces the space above, for the header at the top of a screen. */
+  isFirst?: boolean;
   action?: { label: string; onPress: () => void };
 };
 
 /** Includes the spacing above and below it, so its parent needs no gap. */
-export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  detail,
+  isFirst = false,
+  action,
+}: SectionHeaderProps): ReactElement {
   return (
     <View className="flex-row items-end justify-between gap-3 px-1">
-      <Text role="heading" size="secondary" color="text-muted" className="shrink pt-4 pb-2">
+      <Text
+        role="heading"
+        size="secondary"
+        color="text-muted"
+        className={`shrink pb-2 ${isFirst ? 'pt-1' : 'pt-4'}`}
+      >
         {title}
       </Text>
       {detail !== undefined && (

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { showToast } from '@/components/ui/toast';
 import { getRateCatalog } from '@/features/rates/queries';
 import type { RateCatalog } from '@/features/rates/rate-lookup';
 import type { EventRecord } from '@/lib/database/schema/events';
@@ -13,7 +14,12 @@ import { useServices } from '@/lib/services/context';
 import { useToday } from '@/lib/today';
 
 import type { EventDates } from './event-dates';
-import { type EventInput, saveEvent } from './mutations';
+import {
+  type EventInput,
+  type ExcludedDatesUpdate,
+  saveEvent,
+  updateExcludedDates,
+} from './mutations';
 import {
   type EventSummary,
   findEvent,
@@ -24,8 +30,7 @@ import {
   listUnfinishedEvents,
 } from './queries';
 
-/** `event` is null for a new event. */
-export type EventFormData = { event: EventRecord | null; catalog: RateCatalog };
+type EventWithRates = { event: EventRecord; catalog: RateCatalog };
 
 /** Resolves to null when eventId is null or the event does not exist. */
 export function useEventSummary(eventId: string | null): UseQueryResult<EventSummary | null> {
@@ -75,17 +80,14 @@ export function useOverlappingEvents(
   });
 }
 
-/** Resolves to null when eventId names an event that does not exist. */
-export function useEventFormData(eventId: string | null): UseQueryResult<EventFormData | null> {
+export function useEventWithRates(eventId: string): UseQueryResult<EventWithRates | null> {
   const { database } = useServices();
 
   return useQuery({
-    queryKey: ['events', 'form', eventId],
+    queryKey: ['events', 'withRates', eventId],
     async queryFn() {
-      const event = eventId === null ? null : await findEvent(database, eventId);
-      const isMissing = eventId !== null && event === null;
-
-      return isMissing ? null : { event, catalog: await getRateCatalog(database) };
+      const event = await findEvent(database, eventId);
+      return event && { event, catalog: await getRateCatalog(database) };
     },
   });
 }
@@ -94,4 +96,16 @@ export function useSaveEvent(eventId: string | null): UseMutationResult<string, 
   const services = useServices();
 
   return useMutation({ mutationFn: (input) => saveEvent(services, eventId, input) });
+}
+
+export function useUpdateExcludedDates(
+  eventId: string,
+): UseMutationResult<void, Error, ExcludedDatesUpdate> {
+  const { database, playHaptic } = useServices();
+
+  return useMutation({
+    mutationFn: (applyUpdate) => updateExcludedDates(database, eventId, applyUpdate),
+    onSuccess: () => playHaptic('selection'),
+    onError: () => showToast({ tone: 'danger', message: 'Couldn’t save that change. Try again.' }),
+  });
 }

@@ -9,15 +9,23 @@ import type { CalendarDate } from '@/lib/calendar-date';
 import { findCountry } from './countries';
 import { CountryList } from './country-list';
 
-type CountryPickerRowProps = { field: FormField<string>; rateDate: CalendarDate };
+type CountryPickerRowProps = {
+  field: FormField<string>;
+  rateDate: CalendarDate;
+  onChange: (countryCode: string) => void;
+};
 
-export function CountryPickerRow({ field, rateDate }: CountryPickerRowProps): ReactElement {
+export function CountryPickerRow({
+  field,
+  rateDate,
+  onChange,
+}: CountryPickerRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const country = findCountry(field.state.value);
 
   function selectCountry(countryCode: string): void {
     if (countryCode !== field.state.value) {
-      field.handleChange(countryCode);
+      onChange(countryCode);
     }
     setIsOpen(false);
   }

@@ -57,7 +57,7 @@ function CountryDetail({ catalog, country }: CountryRates): ReactElement {
             subtitle="Used for new events here"
             leading={<IconTile icon={Pencil} tone="info" />}
             hasChevron
-            onPress={() => router.push(`/rates/${country.code}/custom-rate`)}
+            onPress={() => router.navigate(`/rates/${country.code}/custom-rate`)}
           />
           {customRate && <RemoveCustomRateRow customRate={customRate} />}
         </RowGroup>
@@ -82,7 +82,7 @@ function CountryDetail({ catalog, country }: CountryRates): ReactElement {
             title="How the allowance works"
             leading={<IconTile icon={BookOpen} />}
             hasChevron
-            onPress={() => router.push('/rates/guide')}
+            onPress={() => router.navigate('/rates/guide')}
           />
         </RowGroup>
       </ScreenScrollView>
@@ -91,7 +91,7 @@ function CountryDetail({ catalog, country }: CountryRates): ReactElement {
         <Button
           label="Create event here"
           icon={Plus}
-          onPress={() => router.push(`/events/new?countryCode=${country.code}`)}
+          onPress={() => router.navigate(`/events/new?countryCode=${country.code}`)}
         />
       </ScreenFooter>
     </Screen>

@@ -22,6 +22,12 @@ export type CountryListData = { catalog: RateCatalog; userCountryCodes: string[]
 
 export type CountryRates = { catalog: RateCatalog; country: Country };
 
+export function useRateCatalog(): UseQueryResult<RateCatalog> {
+  const { database } = useServices();
+
+  return useQuery({ queryKey: ['rates', 'catalog'], queryFn: () => getRateCatalog(database) });
+}
+
 export function useCountryListData(): UseQueryResult<CountryListData> {
   const { database } = useServices();
 

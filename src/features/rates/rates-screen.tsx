@@ -29,14 +29,14 @@ export function RatesScreen(): ReactElement {
           <IconButton
             icon={BookOpen}
             label="How the allowance works"
-            onPress={() => router.push('/rates/guide')}
+            onPress={() => router.navigate('/rates/guide')}
           />
         }
       />
       <CountryList
         date={today}
         header={<Notice tone="info" message={isBuiltIn ? BUILT_IN_GUIDANCE : IMPORTED_GUIDANCE} />}
-        onSelect={(countryCode) => router.push(`/rates/${countryCode}`)}
+        onSelect={(countryCode) => router.navigate(`/rates/${countryCode}`)}
       />
     </Screen>
   );

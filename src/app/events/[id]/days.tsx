@@ -1,0 +1,1 @@
+export { EventDaysScreen as default } from '@/features/event-overview/days/event-days-screen';

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback, useMemo } from 'react';
+
+import { StackHeader } from '@/components/ui/header';
+import { RecordLoader } from '@/components/ui/record-loader';
+import { Screen, useBottomPadding } from '@/components/ui/screen';
+import { SectionList } from '@/components/ui/section-list';
+import { groupByMonth } from '@/components/month-sections';
+import { getRateOnDate } from '@/features/events/allowance';
+import { listEventDates } from '@/features/events/event-dates';
+import { useEventSummary, useUpdateExcludedDates } from '@/features/events/hooks';
+import type { EventSummary } from '@/features/events/queries';
+import type { CalendarDate } from '@/lib/calendar-date';
+
+import { DayRow } from './day-row';
+import { MealsSummaryCard } from './meals-summary-card';
+
+const TITLE = 'Day by day';
+
+function DayList({ event, subsistencePenceByDate }: EventSummary): ReactElement {
+  const { startDate, endDate } = event;
+  const bottomPadding = useBottomPadding();
+  const { mutate: updateExcludedDates } = useUpdateExcludedDates(event.id);
+
+  const sections = useMemo(() => {
+    const days = listEventDates({ startDate, endDate }).map((date) => ({ date }));
+    return groupByMonth(days, () => 'Meals provided');
+  }, [startDate, endDate]);
+
+  const setMealsProvided = useCallback(
+    (date: CalendarDate, isProvided: boolean) =>
+      updateExcludedDates((dates) =>
+        isProvided ? [...dates, date] : dates.filter((otherDate) => otherDate !== date),
+      ),
+    [updateExcludedDates],
+  );
+
+  return (
+    <SectionList
+      sections={sections}
+      getRowKey={({ date }) => date}
+      renderRow={({ date }) => (
+        <DayRow
+          date={date}
+          spentPence={subsistencePenceByDate[date] ?? 0}
+          ratePence={getRateOnDate(event, date)}
+          onMealsProvidedChange={setMealsProvided}
+        />
+      )}
+      header={<MealsSummaryCard event={event} />}
+      bottomPadding={bottomPadding}
+    />
+  );
+}
+
+export function EventDaysScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useEventSummary(id);
+
+  return (
+    <RecordLoader query={query} title={TITLE} recordName="event">
+      {(summary) => (
+        <Screen>
+          <StackHeader title={TITLE} />
+          <DayList {...summary} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}
