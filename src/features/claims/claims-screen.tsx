@@ -1,12 +1,38 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
+import { Fab } from '@/components/ui/fab';
 import { TabHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 
+import { ClaimList } from './claim-list';
+import { useClaimListStore } from './list-store';
+
+function openNewClaim(): void {
+  router.navigate('/claims/new');
+}
+
 export function ClaimsScreen(): ReactElement {
+  const { isSearchOpen, toggleSearch } = useClaimListStore();
+
   return (
     <Screen>
-      <TabHeader title="Claims" />
+      <TabHeader
+        title="Claims"
+        action={
+          <IconButton
+            icon={isSearchOpen ? X : Search}
+            label={isSearchOpen ? 'Close search' : 'Search claims'}
+            onPress={toggleSearch}
+          />
+        }
+      />
+      {/* A new key returns the list to its top, where the search field is. */}
+      <ClaimList key={isSearchOpen ? 'search' : 'browse'} onAddClaim={openNewClaim} />
+      {!isSearchOpen && <Fab label="Add claim" onPress={openNewClaim} />}
     </Screen>
   );
 }

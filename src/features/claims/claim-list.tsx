@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ErrorState } from '@/components/ui/error-state';
+import { FAB_CLEARANCE } from '@/components/ui/fab';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { type ListSection, SectionList } from '@/components/ui/section-list';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { loadNextPage } from '@/lib/paged-query';
+
+import { ClaimListHeader } from './claim-list-header';
+import { ClaimRow } from './claim-row';
+import { ClaimsEmptyState } from './claims-empty-state';
+import { useClaimList, useClaimsSummary } from './hooks';
+import { useClaimListStore } from './list-store';
+import { groupByMonth } from './month-sections';
+import type { ClaimListItem } from './queries';
+
+function ListSkeleton(): ReactElement {
+  return (
+    <View className="pt-[42px]">
+      <RowsSkeleton />
+    </View>
+  );
+}
+
+function SwipeHint(): ReactElement {
+  return (
+    <Text size="secondary" color="text-muted" className="px-4 pt-4 text-center">
+      Swipe a claim left to mark it submitted, then paid.
+    </Text>
+  );
+}
+
+export function ClaimList({ onAddClaim }: { onAddClaim: () => void }): ReactElement {
+  const { filter, searchText, setFilter } = useClaimListStore();
+  const listQuery = useClaimList(filter, searchText.trim());
+  const summaryQuery = useClaimsSummary();
+
+  if (listQuery.isError || summaryQuery.isError) {
+    return (
+      <ScreenScrollView>
+        <ErrorState
+          title="Couldn’t load your claims"
+          onRetry={() => Promise.all([listQuery.refetch(), summaryQuery.refetch()])}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  const rows = listQuery.data ?? [];
+  const isLoading = listQuery.isPending || listQuery.isPlaceholderData;
+  const dueSection: ListSection<ClaimListItem> = {
+    key: 'due',
+    header: {
+      title: 'Earliest deadline first',
+      action: { label: 'Show all drafts', onPress: () => setFilter('draft') },
+    },
+    rows,
+  };
+
+  return (
+    <SectionList
+      sections={filter === 'due' ? [dueSection] : groupByMonth(rows)}
+      getRowKey={(claim) => claim.id}
+      renderRow={(claim) => <ClaimRow claim={claim} variant="all" />}
+      header={<ClaimListHeader summary={summaryQuery.data} />}
+      footer={rows.some((claim) => claim.status !== 'paid') ? <SwipeHint /> : undefined}
+      emptyState={isLoading ? <ListSkeleton /> : <ClaimsEmptyState onAddClaim={onAddClaim} />}
+      bottomPadding={FAB_CLEARANCE}
+      onEndReached={() => loadNextPage(listQuery)}
+    />
+  );
+}
