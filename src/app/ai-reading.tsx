@@ -1,0 +1,1 @@
+export { AiReadingScreen as default } from '@/features/receipt-reading/settings/ai-reading-screen';
