@@ -20,6 +20,7 @@ const INVALID_ADDRESS_MESSAGE = 'Enter a web address, like https://api.example.c
 const httpsUrlSchema = z
   .instanceof(URL, { error: INVALID_ADDRESS_MESSAGE })
   .refine((url) => url.protocol === 'https:', 'Use an address that starts with https://')
+  .refine((url) => url.hostname.includes('.'), INVALID_ADDRESS_MESSAGE)
   // A key in the URL would be written to the database, and user info replaces the bearer header.
   .refine(
     (url) => url.username === '' && url.password === '' && url.search === '',
