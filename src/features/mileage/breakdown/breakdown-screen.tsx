@@ -19,11 +19,11 @@ import { formatPence } from '@/lib/money';
 import { ClaimGuidance } from './claim-guidance';
 import { VehicleKindCard } from './vehicle-kind-card';
 import { useTaxYearSummary } from '../hooks';
+import type { TaxYearSummary } from '../queries';
 import { ReliefHeadline } from '../relief-headline';
 import { useSelectedTaxYear } from '../selected-tax-year';
 import { calculateTaxSavingPence, type TaxRelief } from '../tax-relief';
 import { UnconfirmedRatesNotice } from '../unconfirmed-rates-notice';
-import type { TaxYearSummary } from '../queries';
 
 function ReliefValueCard({ relief }: { relief: TaxRelief }): ReactElement {
   return (

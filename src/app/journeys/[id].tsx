@@ -1,0 +1,1 @@
+export { EditJourneyScreen as default } from '@/features/mileage/form/journey-form-screen';

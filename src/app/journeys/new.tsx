@@ -1,0 +1,1 @@
+export { NewJourneyScreen as default } from '@/features/mileage/form/journey-form-screen';

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { SelectRow } from '@/components/form/select-row';
+import type { SchemaForm } from '@/components/form/use-form-controller';
+import { StatusBadge } from '@/components/status-badge';
+import { RowGroup } from '@/components/ui/card';
+import { SectionHeader } from '@/components/ui/section-header';
+import { EventPickerRow } from '@/features/events/event-picker-row';
+import { CLAIM_STATUSES, type ClaimStatus, STATUS_LABELS } from '@/lib/claim-status';
+import type { PickerOption } from '@/lib/services/types';
+
+import type { JourneyFormValues } from './journey-schema';
+
+/** A status moves only forward, or reverts to draft. */
+function listStatusOptions(savedStatus: ClaimStatus): PickerOption<ClaimStatus>[] {
+  const forwardOptions = CLAIM_STATUSES.slice(CLAIM_STATUSES.indexOf(savedStatus)).map((value) => ({
+    value,
+    label: STATUS_LABELS[value],
+  }));
+
+  return savedStatus === 'draft'
+    ? forwardOptions
+    : [{ value: 'draft', label: 'Revert to draft' }, ...forwardOptions];
+}
+
+type ClaimSectionProps = { form: SchemaForm<JourneyFormValues>; savedStatus: ClaimStatus };
+
+export function ClaimSection({ form, savedStatus }: ClaimSectionProps): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Claim" />
+      <RowGroup>
+        <form.Field name="eventId">{(field) => <EventPickerRow field={field} />}</form.Field>
+        <form.Field name="status">
+          {(field) => (
+            <SelectRow
+              field={field}
+              label="Status"
+              options={listStatusOptions(savedStatus)}
+              valueContent={<StatusBadge status={field.state.value} />}
+            />
+          )}
+        </form.Field>
+      </RowGroup>
+    </>
+  );
+}

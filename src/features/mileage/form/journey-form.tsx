@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+
+import { FormScreen } from '@/components/form/form-screen';
+import { useFormController } from '@/components/form/use-form-controller';
+import { showToast } from '@/components/ui/toast';
+import { navigateBack } from '@/lib/navigation';
+import { useToday } from '@/lib/today';
+
+import { ClaimSection } from './claim-section';
+import { DetailsSection } from './details-section';
+import { type JourneyFormData, useSaveJourney } from './hooks';
+import { getInitialValues, type JourneyFormMode } from './initial-values';
+import { CopyJourneyButtons, DeleteJourneyButton } from './journey-actions';
+import { journeySchema, type JourneySubmission } from './journey-schema';
+import { RouteSection } from './route-section';
+import { VehicleSection } from './vehicle-section';
+import { selectTaxYear } from '../selected-tax-year';
+import { getTaxYear } from '../tax-year';
+
+type JourneyFormProps = { mode: JourneyFormMode; title: string; data: JourneyFormData };
+
+function closeAfterSave({ journey, returnDate }: JourneySubmission): void {
+  selectTaxYear(getTaxYear(journey.date));
+  showToast({ message: returnDate === null ? 'Journey saved' : 'Both journeys saved' });
+  navigateBack();
+}
+
+export function JourneyForm({ mode, title, data }: JourneyFormProps): ReactElement {
+  const today = useToday();
+  const editedJourney = mode === 'edit' ? data.journey : undefined;
+
+  // Computed once, so that a new vehicle or midnight does not reset the form.
+  const [defaultValues] = useState(() => getInitialValues(mode, data, today));
+  const controller = useFormController({
+    defaultValues,
+    schema: journeySchema,
+    save: useSaveJourney(editedJourney?.id).mutateAsync,
+    onSaved: (_result, submission) => closeAfterSave(submission),
+  });
+  const { form, allowExit } = controller;
+
+  return (
+    <FormScreen
+      controller={controller}
+      title={title}
+      saveLabel="Save journey"
+      headerAction={
+        editedJourney && <DeleteJourneyButton journey={editedJourney} allowExit={allowExit} />
+      }
+    >
+      {editedJourney && <CopyJourneyButtons journeyId={editedJourney.id} />}
+      <DetailsSection form={form} canAddReturn={mode === 'create'} />
+      <RouteSection form={form} history={data.history} isNewJourney={mode !== 'edit'} />
+      <VehicleSection form={form} vehicles={data.vehicles} />
+      <ClaimSection form={form} savedStatus={defaultValues.status} />
+    </FormScreen>
+  );
+}
