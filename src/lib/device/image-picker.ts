@@ -1,5 +1,6 @@
 import {
   getPendingResultAsync,
+  type ImagePickerAsset,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -8,12 +9,48 @@ import {
 
 import type { ImagePicker, ImagePickResult } from '../services/file-types';
 
+/** Android 7 to 9 asks for storage access as the camera launches, and rejects with this code. */
+const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+
+/** The picker opened but could not copy an image: a full disk, or a cloud photo while offline. */
+const FILE_ERROR_CODE_PREFIX = 'ERR_FAILED_';
+
+function getErrorCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+/** For an unknown media type Android returns the user's own file, which the caller would delete. */
+function getCachedUri({ type, uri }: ImagePickerAsset): string {
+  if (type !== 'image') {
+    throw new Error(`Picked asset is not an image: type=${type}`);
+  }
+
+  return uri;
+}
+
 function toPickResult(result: ImagePickerResult): ImagePickResult {
   if (result.canceled) {
     return { outcome: 'cancelled' };
   }
 
-  return { outcome: 'picked', uris: result.assets.map((asset) => asset.uri) };
+  return { outcome: 'picked', uris: result.assets.map(getCachedUri) };
+}
+
+function handleCameraError(error: unknown): ImagePickResult {
+  if (getErrorCode(error) !== PERMISSION_ERROR_CODE) {
+    throw error;
+  }
+
+  return { outcome: 'denied' };
+}
+
+/** The system picker needs no permission request. Its launch rejects when the device restricts it. */
+function handleLibraryError(error: unknown): ImagePickResult {
+  if (getErrorCode(error).startsWith(FILE_ERROR_CODE_PREFIX)) {
+    throw error;
+  }
+
+  return { outcome: 'denied' };
 }
 
 export const deviceImagePicker: ImagePicker = {
@@ -23,27 +60,22 @@ export const deviceImagePicker: ImagePicker = {
       return { outcome: 'denied' };
     }
 
-    return toPickResult(await launchCameraAsync({ mediaTypes: 'images' }));
+    return launchCameraAsync({ mediaTypes: 'images' }).then(toPickResult, handleCameraError);
   },
 
-  async pickFromLibrary(selectionLimit) {
-    try {
-      const result = await launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: selectionLimit > 1,
-        selectionLimit,
-      });
-      return toPickResult(result);
-    } catch {
-      // The system picker needs no permission request. It rejects when the device restricts it.
-      return { outcome: 'denied' };
-    }
+  pickFromLibrary(selectionLimit) {
+    return launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: selectionLimit > 1,
+      orderedSelection: true,
+      selectionLimit,
+    }).then(toPickResult, handleLibraryError);
   },
 
   async getPendingUris() {
     const result = await getPendingResultAsync();
     const assets = result !== null && 'assets' in result ? result.assets : null;
 
-    return assets?.map((asset) => asset.uri) ?? [];
+    return assets?.map(getCachedUri) ?? [];
   },
 };
