@@ -1,0 +1,1 @@
+export { ReceiptViewerScreen as default } from '@/features/receipts/receipt-viewer-screen';

@@ -1,0 +1,99 @@
+import { useLocalSearchParams } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { useConfirmation } from '@/components/ui/confirmation';
+import { StackHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import type { ReceiptRecord } from '@/lib/database/schema/receipts';
+import { navigateBack } from '@/lib/navigation';
+import { useServices } from '@/lib/services/context';
+import { useToday } from '@/lib/today';
+
+import { getReceiptEdits, removeFormReceipt, useFormReceipts } from './receipt-edits';
+import { deleteReceiptFiles } from './receipt-files';
+import { ReceiptGallery } from './receipt-gallery';
+import { getRetentionNotice } from './retention';
+import { ViewerFooter } from './viewer-footer';
+
+function useReceiptDeletion(formId: string): (receipt: ReceiptRecord) => Promise<void> {
+  const { fileStore } = useServices();
+  const today = useToday();
+  const requestConfirmation = useConfirmation();
+
+  return async (receipt) => {
+    const edits = getReceiptEdits(formId);
+    if (edits === null) {
+      return;
+    }
+
+    const hasRow = edits.kept.some(({ id }) => id === receipt.id);
+    const retentionNotice = getRetentionNotice(edits.claimSubmittedAt, today) ?? '';
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this receipt?',
+      message: hasRow
+        ? `Its photo is deleted when you save the claim. ${retentionNotice}`.trim()
+        : 'Its photo will be deleted from Daysack.',
+      confirmLabel: 'Delete',
+    });
+
+    if (isConfirmed) {
+      removeFormReceipt(formId, receipt.id);
+      await deleteReceiptFiles(fileStore, hasRow ? [] : [receipt.fileName]);
+    }
+  };
+}
+
+/** Shows the receipts of the claim form below it in the stack. */
+export function ReceiptViewerScreen(): ReactElement | null {
+  const parameters = useLocalSearchParams<{ formId: string; index?: string }>();
+  const receipts = useFormReceipts(parameters.formId);
+  const confirmDeletion = useReceiptDeletion(parameters.formId);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [selectedIndex, setSelectedIndex] = useState(Number(parameters.index ?? 0));
+
+  const index = Math.min(selectedIndex, receipts.length - 1);
+  const receipt = receipts[index];
+  const hasReceipt = receipt !== undefined;
+
+  // The last receipt was deleted, or a link opened the viewer without its form.
+  useEffect(() => {
+    if (!hasReceipt) {
+      navigateBack();
+    }
+  }, [hasReceipt]);
+
+  if (!hasReceipt) {
+    return null;
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title={receipts.length > 1 ? `Receipt ${index + 1} of ${receipts.length}` : 'Receipt'}
+        action={
+          <IconButton
+            icon={Trash2}
+            label="Delete receipt"
+            color="danger"
+            onPress={() => confirmDeletion(receipt)}
+          />
+        }
+      />
+      <ReceiptGallery
+        ref={galleryRef}
+        receipts={receipts}
+        initialIndex={index}
+        onIndexChange={setSelectedIndex}
+      />
+      <ViewerFooter
+        receipt={receipt}
+        index={index}
+        receiptCount={receipts.length}
+        onSelectIndex={(nextIndex) => galleryRef.current?.setIndex(nextIndex)}
+      />
+    </Screen>
+  );
+}
