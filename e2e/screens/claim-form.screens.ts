@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test';
+
+import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
+
+import { openApp, test } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { fillField, getButton, getVisibleText, openPicker, pressButton } from '../support/controls';
+
+const event = buildEvent({ claimLimitPence: 90000 });
+
+test('new claim', async ({ page }) => {
+  await openApp(page, '/claims/new', { seed: { events: [event] } });
+  await getVisibleText(page, 'Left today').waitFor();
+
+  await captureScreen(page, 'claim-form-new');
+});
+
+test('largest amount and longest text, over the limit', async ({ page }) => {
+  const name = 'Exercise Northern Endurance multinational cold weather phase';
+  await openApp(page, '/claims/new', { seed: { events: [{ ...event, name }] } });
+
+  await fillField(page, 'Description', 'Dinner for the advance party '.repeat(4));
+  await fillField(page, 'Amount', '100,000.00');
+
+  await captureScreen(page, 'claim-form-over-limit');
+});
+
+test('validation errors', async ({ page }) => {
+  await openApp(page, '/claims/new');
+
+  await fillField(page, 'Amount', '1,234');
+  await fillField(page, 'Description', 'x'.repeat(121));
+  await pressButton(page, 'Save claim');
+
+  await captureScreen(page, 'claim-form-validation');
+});
+
+test('overdue draft outside its event', async ({ page }) => {
+  const claim = buildClaim({ eventId: event.id, date: '2026-10-01', category: 'travel' });
+
+  await openApp(page, `/claims/${claim.id}`, { seed: { events: [event], claims: [claim] } });
+  await getVisibleText(page, 'This date is outside the event').waitFor();
+
+  await captureScreen(page, 'claim-form-outside-event');
+});
+
+test.describe('paid claim', () => {
+  const claim = buildClaim({ eventId: event.id, date: '2027-01-06', status: 'paid' });
+  const seed = {
+    events: [event],
+    claims: [claim],
+    receipts: [buildReceipt({ claimId: claim.id })],
+  };
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, `/claims/${claim.id}`, { seed });
+    await getButton(page, 'Revert to draft').waitFor();
+  });
+
+  test('stamps', ({ page }) => captureScreen(page, 'claim-form-paid'));
+
+  test('delete dialog', async ({ page }) => {
+    await pressButton(page, 'Delete claim');
+
+    await captureScreen(page, 'claim-form-delete');
+  });
+
+  test('discard dialog', async ({ page }) => {
+    await pressButton(page, 'Revert to draft');
+    await pressButton(page, 'Close');
+
+    await captureScreen(page, 'claim-form-discard');
+  });
+});
+
+test('status picker', async ({ page }) => {
+  await openApp(page, '/claims/new');
+
+  await openPicker(page, 'Status');
+
+  await captureScreen(page, 'claim-form-status-picker');
+});
+
+test('failed save', async ({ page }) => {
+  await openApp(page, '/claims/new', { query: { fail: 'insert into "claims"' } });
+
+  await fillField(page, 'Amount', '888.88');
+  await pressButton(page, 'Save claim');
+  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
+
+  await captureScreen(page, 'claim-form-save-error');
+});
+
+for (const [state, query] of Object.entries({
+  loading: { stall: 'from "claims"' },
+  error: { fail: 'from "claims"' },
+  missing: {},
+})) {
+  test(`${state} claim`, async ({ page }) => {
+    await openApp(page, '/claims/deleted', { query });
+
+    await captureScreen(page, `claim-form-${state}`);
+  });
+}

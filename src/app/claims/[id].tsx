@@ -1,0 +1,1 @@
+export { EditClaimScreen as default } from '@/features/claims/form/claim-form-screen';
