@@ -1,8 +1,5 @@
 import { unparse } from 'papaparse';
 
-/** Without it, Excel decodes the file with the system code page instead of UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
 /** Papa Parse's default pattern does not match a cell that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
@@ -13,5 +10,5 @@ export function buildCsv<Row>(columns: readonly CsvColumn<Row>[], rows: readonly
   const headers = columns.map((column) => column.header);
   const records = rows.map((row) => columns.map((column) => column.getCell(row)));
 
-  return BYTE_ORDER_MARK + unparse([headers, ...records], { escapeFormulae: FORMULA_PATTERN });
+  return unparse([headers, ...records], { escapeFormulae: FORMULA_PATTERN });
 }

@@ -1,4 +1,5 @@
 import { buildFileName } from './file-name';
+import type { FileStore } from '../services/file-types';
 import type { Services } from '../services/types';
 import { getTemporaryUri } from '../temporary-files';
 
@@ -9,6 +10,9 @@ const MIME_TYPES = {
   zip: 'application/zip',
 };
 
+/** Without it, Excel decodes a file with the system code page instead of UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
 /** The share sheet reads the type from the file name on iOS, and from `mimeType` on Android. */
 export type ExportFile = { uri: string; mimeType: string };
 
@@ -17,6 +21,10 @@ type ExportFileOptions = {
   extension: keyof typeof MIME_TYPES;
   writeFile: (uri: string) => Promise<void>;
 };
+
+export function writeTextFile(fileStore: FileStore, uri: string, text: string): Promise<void> {
+  return fileStore.writeFile(uri, BYTE_ORDER_MARK + text);
+}
 
 /** Each export has its own directory, because another app may still be reading an earlier one. */
 export async function createExportFile(
@@ -27,4 +35,26 @@ export async function createExportFile(
   await writeFile(uri);
 
   return { uri, mimeType: MIME_TYPES[extension] };
+}
+
+export function createTextFile(
+  services: Services,
+  { title, extension, text }: { title: string; extension: 'csv' | 'txt'; text: string },
+): Promise<ExportFile> {
+  return createExportFile(services, {
+    title,
+    extension,
+    writeFile: (uri) => writeTextFile(services.fileStore, uri, text),
+  });
+}
+
+export function createPdfFile(
+  services: Services,
+  { title, markup }: { title: string; markup: string },
+): Promise<ExportFile> {
+  return createExportFile(services, {
+    title,
+    extension: 'pdf',
+    writeFile: (uri) => services.pdfPrinter.printPdf(markup, uri),
+  });
 }

@@ -7,6 +7,8 @@ import { formatDateWithYear } from '../date-format';
 
 export type LabelledValue = { label: string; value: string };
 
+export type ValueSection = { title: string; values: LabelledValue[] };
+
 type PrintDocument = {
   /** The kind of document, printed above the title. */
   category: string;
@@ -17,6 +19,19 @@ type PrintDocument = {
   /** Pages that follow the body and its footer. */
   appendix?: HtmlContent;
 };
+
+/** Both dates carry their year, because a document is read in later years. */
+export function formatDocumentPeriod({
+  startDate,
+  endDate,
+}: {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}): string {
+  const startText = formatDateWithYear(startDate);
+
+  return startDate === endDate ? startText : `${startText} to ${formatDateWithYear(endDate)}`;
+}
 
 export function formatDocumentFooter(preparedDate: CalendarDate): string {
   return `Prepared on ${formatDateWithYear(preparedDate)} from the claimant’s own records. ${INDEPENDENCE_NOTICE}`;
@@ -33,6 +48,17 @@ export function renderValues(layout: 'tiles' | 'lines', values: readonly Labelle
   );
 
   return html`<dl class="${layout}">${items}</dl>`;
+}
+
+export function renderValueSection({ title, values }: ValueSection): Html {
+  return html`<section class="unbroken">
+    <h2>${title}</h2>
+    ${renderValues('lines', values)}
+  </section>`;
+}
+
+export function renderNote(text: string): Html {
+  return html`<p class="note">${text}</p>`;
 }
 
 export function renderWarning(text: string): Html {

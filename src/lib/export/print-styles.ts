@@ -62,6 +62,9 @@ export const PRINT_STYLES: Html = {
     .lines dt { flex: none; margin-right: 24px; }
     .lines dd { flex: 1; font-weight: 600; text-align: right; }
 
+    .image-columns { display: flex; justify-content: space-around; margin-top: 10px; break-inside: avoid; }
+    .image-columns img { object-fit: cover; outline: 1px solid ${COLORS.divider}; }
+
     table { width: 100%; border-spacing: 0; table-layout: fixed; }
     tr { break-inside: avoid; }
     th, td { padding: 5px 8px 5px 0; text-align: left; vertical-align: top; }

@@ -1,0 +1,1 @@
+export { ExportLogScreen as default } from '@/features/mileage/export/export-log-screen';
