@@ -1,0 +1,1 @@
+export { AuditPackScreen as default } from '@/features/audit-pack/audit-pack-screen';
