@@ -24,3 +24,9 @@ export async function pressButton(name: string | RegExp) {
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** `dayName` is a day in the month on show, as in "12 January 2027". */
+export async function pickDay(label: string, dayName: string) {
+  await pressButton(new RegExp(`^${label}:`));
+  await pressButton(dayName);
+}

@@ -20,7 +20,7 @@ export const test = baseTest.extend({
   },
 });
 
-type OpenAppOptions = {
+export type OpenAppOptions = {
   /** `null` starts a fresh install, which shows onboarding. */
   seed?: Seed | null;
   /** Preview options, such as `{ reader: 'gbp' }`. */

@@ -1,6 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { openApp, type OpenAppOptions, test } from './app';
+import { getVisibleText } from './controls';
+
 const OUTPUT_DIRECTORY = 'output/screenshots';
 
 /** The default viewport is last, so that a test continues at that size. */
@@ -61,5 +64,24 @@ export async function captureScreen(page: Page, name: string) {
     }
 
     expect.soft(await findAccessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
+  }
+}
+
+type RouteState = [
+  name: string,
+  path: string,
+  options: OpenAppOptions,
+  loadedText: string | RegExp,
+];
+
+/** Declares one capture for each state that needs no interaction. */
+export function captureRoutes(states: RouteState[]) {
+  for (const [name, path, options, loadedText] of states) {
+    test(name, async ({ page }) => {
+      await openApp(page, path, options);
+      await getVisibleText(page, loadedText).first().waitFor();
+
+      await captureScreen(page, name);
+    });
   }
 }

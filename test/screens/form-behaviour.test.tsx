@@ -1,0 +1,92 @@
+import { onlineManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { events } from '@/lib/database/schema/events';
+
+import { fillField, pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+// Every form shares this behaviour, so it is tested once, on the event form.
+async function openCompletedForm() {
+  const services = await createTestServices();
+  await renderApp('/events/new?countryCode=DE', services);
+  await fillField('Name', 'Ex Sample');
+
+  return services;
+}
+
+afterEach(() => onlineManager.setOnline(true));
+
+it('saves one record when Save is pressed twice during a slow write', async () => {
+  const { database } = await openCompletedForm();
+  database.beforeStatement.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 20)),
+  );
+  const saveButton = screen.getByRole('button', { name: 'Save event' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await screen.findByRole('heading', { name: 'Ex Sample' });
+
+  database.beforeStatement.mockReset();
+  expect(await database.$count(events)).toBe(1);
+});
+
+it('saves with no network', async () => {
+  await openCompletedForm();
+  onlineManager.setOnline(false);
+
+  await pressButton('Save event');
+
+  expect(await screen.findByRole('heading', { name: 'Ex Sample' })).toBeOnTheScreen();
+});
+
+it('saves what was typed on a second attempt after a failure', async () => {
+  const { database } = await openCompletedForm();
+  database.failStatements('insert into "events"');
+  await pressButton('Save event');
+  await screen.findByText('Couldn’t save');
+
+  database.beforeStatement.mockReset();
+  await pressButton('Save event');
+
+  expect(await screen.findByRole('heading', { name: 'Ex Sample' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['the Close button', () => pressButton('Close')],
+  ['a system back action', () => act(() => router.back())],
+])('asks before %s discards changes', async (_trigger, closeForm) => {
+  await openCompletedForm();
+
+  await closeForm();
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('keeps what was typed after Keep editing', async () => {
+  await openCompletedForm();
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ex Sample');
+});
+
+it('leaves without saving after Discard', async () => {
+  await openCompletedForm();
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
+it('closes an unchanged form without asking', async () => {
+  await renderApp('/events/new', await createTestServices());
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
