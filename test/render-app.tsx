@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/lib/services/context';
 import { CalendarSheet } from '@dev/stand-ins/calendar-sheet';
@@ -18,7 +18,9 @@ export async function renderApp(initialUrl: string, testServices) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function fillField(label: string, text: string) {

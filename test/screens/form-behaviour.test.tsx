@@ -20,8 +20,8 @@ afterEach(() => onlineManager.setOnline(true));
 
 it('saves one record when Save is pressed twice during a slow write', async () => {
   const { database } = await openCompletedForm();
-  database.beforeStatement.mockImplementation(
-    () => new Promise((resolve) => setTimeout(resolve, 20)),
+  database.beforeStatement.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 200)),
   );
   const saveButton = screen.getByRole('button', { name: 'Save event' });
 
@@ -29,7 +29,6 @@ it('saves one record when Save is pressed twice during a slow write', async () =
   fireEvent.press(saveButton);
   await screen.findByRole('heading', { name: 'Ex Sample' });
 
-  database.beforeStatement.mockReset();
   expect(await database.$count(events)).toBe(1);
 });
 

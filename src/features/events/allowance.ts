@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/lib/calendar-date';
+import { sumBy } from '@/lib/sum-by';
 
 import { countEventDays, type EventDates, isDateInEvent } from './event-dates';
 
@@ -37,10 +38,6 @@ export type Allowance = Entitlement & {
   excessPence: number;
 };
 
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** JSP 752 para 05.0116: a day with meals provided has no allowance. Nor has a day outside the event. */
 export function getRateOnDate(event: AllowanceTerms, date: CalendarDate): number {
   const hasAllowance = isDateInEvent(date, event) && !event.excludedDates.includes(date);
@@ -49,11 +46,9 @@ export function getRateOnDate(event: AllowanceTerms, date: CalendarDate): number
 }
 
 function sumDailyOverspend(event: AllowanceTerms, subsistencePenceByDate: PenceByDate): number {
-  const overspends = Object.entries(subsistencePenceByDate).map(([date, spentPence]) =>
+  return sumBy(Object.entries(subsistencePenceByDate), ([date, spentPence]) =>
     Math.max(spentPence - getRateOnDate(event, date), 0),
   );
-
-  return sumValues(overspends);
 }
 
 export function calculateEntitlement(event: AllowanceTerms): Entitlement {
@@ -77,7 +72,10 @@ export function calculateAllowance({
 }: AllowanceInput): Allowance {
   const entitlement = calculateEntitlement(event);
   const isPooled = entitlement.dayCount >= MIN_POOLED_DAY_COUNT;
-  const subsistencePence = sumValues(Object.values(subsistencePenceByDate));
+  const subsistencePence = sumBy(
+    Object.values(subsistencePenceByDate),
+    (amountPence) => amountPence,
+  );
   const remainingPence = entitlement.entitlementPence - subsistencePence;
   const todayBalancePence = getRateOnDate(event, today) - (subsistencePenceByDate[today] ?? 0);
 

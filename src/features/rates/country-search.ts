@@ -7,7 +7,8 @@ const MAX_RESULT_COUNT = 20;
 const searchIndex = new Fuse(COUNTRIES, {
   keys: [{ name: 'name', weight: 3 }, { name: 'aliases', weight: 2 }, 'code', 'capital'],
   ignoreDiacritics: true,
-  threshold: 0.34,
+  // Allows two edits in five letters, which is what swapping two letters costs.
+  threshold: 0.4,
 });
 
 /** Returns the best match first. */

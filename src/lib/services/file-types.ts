@@ -9,7 +9,7 @@ export type FileStore = {
   getFileSize: (uri: string) => Promise<number | null>;
   /** Returns a URI that an image view or the resizer can load, or null when the file is missing. */
   resolveImageUri: (uri: string) => Promise<string | null>;
-  /** Returns an empty list when the directory is missing. Subdirectories are not listed. */
+  /** For a directory without subdirectories. Returns an empty list when it is missing. */
   listFileNames: (directoryUri: string) => Promise<string[]>;
   readBytes: (uri: string) => Promise<Uint8Array>;
   readBase64: (uri: string) => Promise<string>;
