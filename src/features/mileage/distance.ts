@@ -4,7 +4,10 @@ const MILES_SUFFIX_PATTERN = /(miles?|mi)$/i;
 
 /** Parses typed miles as tenths. Returns null when the text is not one exact, unsigned distance. */
 export function parseMiles(text: string): number | null {
-  return parseScaledInteger(text.trim().replace(MILES_SUFFIX_PATTERN, ''), 1);
+  // Two fraction digits are read so that "12.50" is accepted.
+  const hundredthsOfMile = parseScaledInteger(text.trim().replace(MILES_SUFFIX_PATTERN, ''), 2);
+
+  return hundredthsOfMile !== null && hundredthsOfMile % 10 === 0 ? hundredthsOfMile / 10 : null;
 }
 
 /** 32140 gives "3,214.0". */

@@ -20,9 +20,9 @@ import {
   type JourneyWithVehicle,
   listEventJourneys,
   listJourneyPage,
-  listMonthDistances,
+  getDistanceByMonth,
   listTaxYearsWithJourneys,
-  type MonthDistance,
+  type DistanceByMonth,
   type TaxYearSummary,
 } from './queries';
 import type { TaxYear } from './tax-year';
@@ -44,12 +44,12 @@ export function useJourneyList(taxYear: TaxYear): PagedQuery<JourneyWithVehicle>
   );
 }
 
-export function useMonthDistances(taxYear: TaxYear): UseQueryResult<MonthDistance[]> {
+export function useDistanceByMonth(taxYear: TaxYear): UseQueryResult<DistanceByMonth> {
   const { database } = useServices();
 
   return useQuery({
     queryKey: ['mileage', 'months', taxYear],
-    queryFn: () => listMonthDistances(database, taxYear),
+    queryFn: () => getDistanceByMonth(database, taxYear),
   });
 }
 

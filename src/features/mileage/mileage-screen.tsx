@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { groupByMonth } from '@/components/month-sections';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -14,9 +15,9 @@ import { SectionList } from '@/components/ui/section-list';
 import { CardSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { loadNextPage } from '@/lib/paged-query';
 
-import { useJourneyList, useMonthDistances, useTaxYearSummary } from './hooks';
+import { formatDistance } from './distance';
+import { useJourneyList, useDistanceByMonth, useTaxYearSummary } from './hooks';
 import { JourneyRow } from './journey-row';
-import { buildMonthSections } from './month-sections';
 import type { TaxYearSummary } from './queries';
 import { useSelectedTaxYear } from './selected-tax-year';
 import { SummaryCard } from './summary-card';
@@ -30,7 +31,6 @@ function TaxYearOverview({ summary }: { summary: TaxYearSummary }): ReactElement
   return (
     <View className="gap-3">
       <SummaryCard relief={summary} />
-      <UnpaidMmaNotice totals={summary} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Add journey"
@@ -48,13 +48,14 @@ function TaxYearOverview({ summary }: { summary: TaxYearSummary }): ReactElement
           onPress={() => router.navigate({ pathname: '/mileage/export', params: { taxYear } })}
         />
       </View>
+      <UnpaidMmaNotice totals={summary} />
     </View>
   );
 }
 
 function TaxYearContent({ taxYear }: { taxYear: TaxYear }): ReactElement {
   const summaryQuery = useTaxYearSummary(taxYear);
-  const monthsQuery = useMonthDistances(taxYear);
+  const monthsQuery = useDistanceByMonth(taxYear);
   const journeysQuery = useJourneyList(taxYear);
   const failedQueries = [summaryQuery, monthsQuery, journeysQuery].filter((query) => query.isError);
 
@@ -77,9 +78,13 @@ function TaxYearContent({ taxYear }: { taxYear: TaxYear }): ReactElement {
     );
   }
 
+  const distanceByMonth = monthsQuery.data;
+
   return (
     <SectionList
-      sections={buildMonthSections(monthsQuery.data, journeysQuery.data)}
+      sections={groupByMonth(journeysQuery.data, (month) =>
+        formatDistance(distanceByMonth[month] ?? 0),
+      )}
       getRowKey={(journey) => journey.id}
       renderRow={(journey) => <JourneyRow journey={journey} />}
       header={<TaxYearOverview summary={summaryQuery.data} />}

@@ -1,5 +1,6 @@
 import type { ClaimStatus } from '@/lib/claim-status';
 import { parseScaledInteger } from '@/lib/decimal';
+import { parsePence } from '@/lib/money';
 
 const PENCE_SUFFIX_PATTERN = /(pence|p)$/i;
 
@@ -31,8 +32,13 @@ export function calculateMmaTotals(
   return { mmaPenceByStatus, unpaidMmaPence: mmaPenceByStatus.draft + mmaPenceByStatus.submitted };
 }
 
-/** Parses typed pence a mile: "18.75p" gives 1875. Returns null for any other form of text. */
+/** Parses a typed rate a mile: "18.75p" gives 1875 and "£0.25" gives 2500. Null if unreadable. */
 export function parseMmaRate(text: string): number | null {
+  if (text.includes('£')) {
+    const ratePence = parsePence(text);
+    return ratePence === null ? null : ratePence * 100;
+  }
+
   return parseScaledInteger(text.trim().replace(PENCE_SUFFIX_PATTERN, ''), 2);
 }
 

@@ -16,8 +16,8 @@ export type JourneyWithVehicle = JourneyRecord & {
 
 export type TaxYearSummary = TaxRelief & MmaTotals;
 
-/** `month` is `YYYY-MM`. */
-export type MonthDistance = { month: string; distanceTenthsOfMile: number };
+/** Tenths of a mile, keyed by `YYYY-MM`. */
+export type DistanceByMonth = Record<string, number>;
 
 const JOURNEY_WITH_VEHICLE_COLUMNS = {
   ...getTableColumns(journeys),
@@ -78,19 +78,19 @@ export function listJourneyPage(
     .offset(offset);
 }
 
-/** Newest first. */
-export function listMonthDistances(
+export async function getDistanceByMonth(
   runner: QueryRunner,
   taxYear: TaxYear,
-): Promise<MonthDistance[]> {
+): Promise<DistanceByMonth> {
   const month = sql<string>`substr(${journeys.date}, 1, 7)`;
 
-  return runner
+  const rows = await runner
     .select({ month, distanceTenthsOfMile: sum(journeys.distanceTenthsOfMile).mapWith(Number) })
     .from(journeys)
     .where(isInTaxYear(taxYear))
-    .groupBy(month)
-    .orderBy(desc(month));
+    .groupBy(month);
+
+  return Object.fromEntries(rows.map((row) => [row.month, row.distanceTenthsOfMile]));
 }
 
 /** A calendar year overlaps two tax years, so its first and last journeys identify both. */

@@ -51,7 +51,7 @@ export function SummaryCard({ relief }: { relief: TaxRelief }): ReactElement {
         <StatTile label="Approved" value={formatPence(relief.approvedPence)} />
         <StatTile label="MMA received" value={formatPence(relief.mmaPence)} />
         {relief.otherPaymentsPence > 0 && (
-          <StatTile label="Other travel payments" value={formatPence(relief.otherPaymentsPence)} />
+          <StatTile label="Other payments" value={formatPence(relief.otherPaymentsPence)} />
         )}
       </StatRow>
       <BandProgress relief={relief} />

@@ -6,6 +6,7 @@ import {
   SELF_ASSESSMENT_THRESHOLD_PENCE,
 } from '@/config/hmrc-mileage';
 import { VEHICLE_KINDS, type VehicleKind } from '@/lib/database/schema/vehicles';
+import { sumBy } from '@/lib/sum-by';
 
 import { calculateMmaPence, type MmaJourney } from './mma';
 import type { TaxYear } from './tax-year';
@@ -48,10 +49,6 @@ export type TaxRelief = ReliefTotals & {
   /** Only the vehicle kinds that have a journey or a payment. */
   kinds: VehicleKindRelief[];
 };
-
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
-}
 
 function getHmrcRates(taxYear: TaxYear): HmrcRates {
   const rates = HMRC_RATES.find(({ firstTaxYear }) => firstTaxYear <= taxYear);

@@ -16,7 +16,7 @@ export function UnpaidMmaNotice({ totals }: { totals: MmaTotals }): ReactElement
     <Notice
       tone="info"
       icon={Banknote}
-      title={`MOD owes you ${formatPence(totals.unpaidMmaPence)} of this MMA`}
+      title={`MOD owes you ${formatPence(totals.unpaidMmaPence)} in MMA`}
       message={`${formatPence(draft)} to submit · ${formatPence(submitted)} waiting`}
     />
   );

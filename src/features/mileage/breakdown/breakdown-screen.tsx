@@ -82,7 +82,7 @@ function PaymentsSection({ summary }: { summary: TaxYearSummary }): ReactElement
 
 export function BreakdownScreen(): ReactElement {
   const taxYear = useSelectedTaxYear();
-  const title = `Breakdown for ${taxYear}`;
+  const title = `${taxYear} breakdown`;
 
   return (
     <RecordLoader

@@ -5,18 +5,16 @@ import type { SchemaForm } from '@/components/form/use-form-controller';
 import { StatusBadge } from '@/components/status-badge';
 import { RowGroup } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
+import { listStatusOptions } from '@/features/claims/form/status-text';
 import { EventPickerRow } from '@/features/events/event-picker-row';
-import { CLAIM_STATUSES, type ClaimStatus, STATUS_LABELS } from '@/lib/claim-status';
+import type { ClaimStatus } from '@/lib/claim-status';
 import type { PickerOption } from '@/lib/services/types';
 
 import type { JourneyFormValues } from './journey-schema';
 
 /** A status moves only forward, or reverts to draft. */
-function listStatusOptions(savedStatus: ClaimStatus): PickerOption<ClaimStatus>[] {
-  const forwardOptions = CLAIM_STATUSES.slice(CLAIM_STATUSES.indexOf(savedStatus)).map((value) => ({
-    value,
-    label: STATUS_LABELS[value],
-  }));
+function listAllowedStatusOptions(savedStatus: ClaimStatus): PickerOption<ClaimStatus>[] {
+  const forwardOptions = listStatusOptions(savedStatus);
 
   return savedStatus === 'draft'
     ? forwardOptions
@@ -36,7 +34,7 @@ export function ClaimSection({ form, savedStatus }: ClaimSectionProps): ReactEle
             <SelectRow
               field={field}
               label="Status"
-              options={listStatusOptions(savedStatus)}
+              options={listAllowedStatusOptions(savedStatus)}
               valueContent={<StatusBadge status={field.state.value} />}
             />
           )}
