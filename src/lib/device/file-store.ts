@@ -1,7 +1,18 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '../services/file-types';
+
+/** Paths.join leaves these unescaped, and on Android java.net.URI throws for each of them. */
+const UNESCAPED_CHARACTER_PATTERN = /[[\]|]/g;
+
+function joinUri(directory: Directory, pathSegments: string[]): string {
+  return Paths.join(directory, ...pathSegments).replace(
+    UNESCAPED_CHARACTER_PATTERN,
+    encodeURIComponent,
+  );
+}
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
@@ -11,16 +22,19 @@ function deleteIfPresent(entry: File | Directory): void {
 
 /** Creates the parent directories and deletes an existing file, which would make a copy throw. */
 export function prepareTargetFile(uri: string): File {
+  // File.parentDirectory would undo the escapes that joinUri adds.
+  const parentDirectory = new Directory(uri.slice(0, uri.lastIndexOf('/')));
+  parentDirectory.create({ intermediates: true, idempotent: true });
+
   const file = new File(uri);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
   deleteIfPresent(file);
 
   return file;
 }
 
 export const deviceFileStore: FileStore = {
-  getDocumentUri: (...pathSegments) => Paths.join(Paths.document, ...pathSegments),
-  getCacheUri: (...pathSegments) => Paths.join(Paths.cache, ...pathSegments),
+  getDocumentUri: (...pathSegments) => joinUri(Paths.document, pathSegments),
+  getCacheUri: (...pathSegments) => joinUri(Paths.cache, pathSegments),
   getFreeBytes: async () => Paths.availableDiskSpace,
 
   async getFileSize(uri) {
@@ -31,10 +45,8 @@ export const deviceFileStore: FileStore = {
   resolveImageUri: async (uri) => (new File(uri).exists ? uri : null),
 
   async listFileNames(directoryUri) {
-    const directory = new Directory(directoryUri);
-    const entries = directory.exists ? directory.list() : [];
-
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    // Directory.list() blocks the JavaScript thread and creates a native object for every entry.
+    return new Directory(directoryUri).exists ? readDirectoryAsync(directoryUri) : [];
   },
 
   readBytes: async (uri) => new File(uri).bytes(),
