@@ -3,6 +3,7 @@ import { unzipSync, type Zippable, zipSync } from 'fflate';
 import type { ArchiveEntry, Archiver } from '@/lib/services/file-types';
 
 import type { KeyValueFileStore } from './key-value-file-store';
+import { verifyChecksums } from './zip-checksums';
 
 /** Reads and writes real ZIP files. Unlike the device archiver, it holds a whole archive in memory. */
 export function createFflateArchiver(fileStore: KeyValueFileStore): Archiver {
@@ -36,10 +37,14 @@ export function createFflateArchiver(fileStore: KeyValueFileStore): Archiver {
     },
 
     async extractArchive(archiveUri, directoryUri) {
-      const entries = Object.entries(unzipSync(await fileStore.readBytes(archiveUri)));
+      const archive = await fileStore.readBytes(archiveUri);
+      const files = unzipSync(archive);
+      verifyChecksums(archive, files);
 
-      for (const [path, bytes] of entries.filter(([path]) => !path.endsWith('/'))) {
-        await fileStore.writeFile(`${directoryUri}/${path}`, bytes);
+      for (const [path, bytes] of Object.entries(files)) {
+        if (!path.endsWith('/')) {
+          await fileStore.writeFile(`${directoryUri}/${path}`, bytes);
+        }
       }
     },
   };
