@@ -1,11 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { getLocalDate } from '@/lib/calendar-date';
+import { formatDateWithYear } from '@/lib/date-format';
 import { useServices } from '@/lib/services/context';
 import { useFlag } from '@/lib/services/use-flag';
 import { useToday } from '@/lib/today';
 
-import { hasRecords } from './queries';
+import { countStoredRecords, hasRecords } from './queries';
+import type { RecordCounts } from './record-counts';
 import { isReminderDue } from './reminder-schedule';
+
+export function useRecordCounts(): UseQueryResult<RecordCounts> {
+  const { database } = useServices();
+
+  return useQuery({ queryKey: ['backup', 'counts'], queryFn: () => countStoredRecords(database) });
+}
+
+/** Says "export", never "saved": the share sheet does not report whether the user cancelled. */
+export function useLastExportText(): string {
+  const exportedAt = useFlag('backupExportedAt');
+
+  return exportedAt === null
+    ? 'No backup yet'
+    : `Last export ${formatDateWithYear(getLocalDate(exportedAt))}`;
+}
 
 export function useBackupReminder(): { isVisible: boolean; dismissReminder: () => void } {
   const { database, flagStore, clock } = useServices();

@@ -1,0 +1,84 @@
+import { getLocalDate } from '@/lib/calendar-date';
+import type { ReceiptRecord } from '@/lib/database/schema/receipts';
+import { getReceiptUri } from '@/lib/receipt-uri';
+import type { FileStore } from '@/lib/services/file-types';
+import type { Services } from '@/lib/services/types';
+import { getTemporaryUri } from '@/lib/temporary-files';
+
+import { checkBackupLimits, checkFreeSpace } from './backup-limits';
+import {
+  encodeManifest,
+  IMAGE_DIRECTORY_NAME,
+  type ImageEntry,
+  type Manifest,
+  MANIFEST_FILE_NAME,
+} from './manifest';
+import { readTables } from './queries';
+import type { ReportStage } from './stages';
+
+export type ExportResult = { missingImageCount: number };
+
+function getStagingUri(fileStore: FileStore, ...pathSegments: string[]): string {
+  return getTemporaryUri(fileStore, 'backup-staging', ...pathSegments);
+}
+
+async function listImages(fileStore: FileStore, receipts: ReceiptRecord[]): Promise<ImageEntry[]> {
+  const images: ImageEntry[] = [];
+
+  for (const { fileName } of receipts) {
+    const sizeBytes = await fileStore.getFileSize(getReceiptUri(fileStore, fileName));
+    if (sizeBytes !== null) {
+      images.push({ fileName, sizeBytes });
+    }
+  }
+
+  return images;
+}
+
+async function stageFiles(fileStore: FileStore, manifest: Manifest): Promise<void> {
+  const { images } = manifest;
+  const encodedManifest = encodeManifest(manifest);
+  const manifestBytes = encodedManifest.length;
+  const unpackedBytes = images.reduce((total, image) => total + image.sizeBytes, manifestBytes);
+
+  checkBackupLimits({ fileCount: images.length + 1, unpackedBytes, manifestBytes });
+  // The staged copies and the archive exist together.
+  await checkFreeSpace(fileStore, unpackedBytes * 2);
+
+  await fileStore.deleteDirectory(getStagingUri(fileStore));
+  await fileStore.writeFile(getStagingUri(fileStore, MANIFEST_FILE_NAME), encodedManifest);
+  for (const { fileName } of images) {
+    await fileStore.copyFile(
+      getReceiptUri(fileStore, fileName),
+      getStagingUri(fileStore, IMAGE_DIRECTORY_NAME, fileName),
+    );
+  }
+}
+
+/** Writes the archive and opens the share sheet. No image passes through JavaScript memory. */
+export async function exportBackup(
+  { database, fileStore, archiver, shareSheet, flagStore, clock }: Services,
+  reportStage: ReportStage,
+): Promise<ExportResult> {
+  const exportedAt = clock.getNow().toISOString();
+  const archiveUri = getTemporaryUri(fileStore, `daysack-backup-${getLocalDate(exportedAt)}.zip`);
+
+  reportStage('readingRecords');
+  const tables = await readTables(database);
+  const images = await listImages(fileStore, tables.receipts);
+
+  try {
+    reportStage('copyingImages');
+    await stageFiles(fileStore, { exportedAt, tables, images });
+
+    reportStage('compressing');
+    await archiver.zipDirectory(getStagingUri(fileStore), archiveUri);
+  } finally {
+    await fileStore.deleteDirectory(getStagingUri(fileStore));
+  }
+
+  await shareSheet.shareFile(archiveUri, 'application/zip');
+  flagStore.setFlag('backupExportedAt', exportedAt);
+
+  return { missingImageCount: tables.receipts.length - images.length };
+}

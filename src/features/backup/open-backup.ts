@@ -1,0 +1,124 @@
+import type { Timestamp } from '@/lib/calendar-date';
+import type { FileStore } from '@/lib/services/file-types';
+import type { Services } from '@/lib/services/types';
+import { getTemporaryUri } from '@/lib/temporary-files';
+import { UserError } from '@/lib/user-error';
+
+import { getArchiveLayout } from './archive-layout';
+import { createDamagedBackupError, createInvalidRowError } from './backup-errors';
+import { checkBackupLimits, checkFreeSpace } from './backup-limits';
+import {
+  decodeManifest,
+  IMAGE_DIRECTORY_NAME,
+  type Manifest,
+  MANIFEST_FILE_NAME,
+} from './manifest';
+import type { ReportStage } from './stages';
+import type { TableRows } from './tables';
+
+const CONTENTS_DIRECTORY_NAME = 'contents';
+
+/** The restored rows and their indexes are written to the write-ahead log, then to the database. */
+const DATABASE_BYTES_PER_MANIFEST_BYTE = 4;
+
+/** A backup that has passed every check. Its images wait in the temporary directory. */
+export type ValidatedBackup = {
+  exportedAt: Timestamp;
+  tables: TableRows;
+  imageUrisByFileName: Map<string, string>;
+  missingImageCount: number;
+};
+
+function getRestoreUri(fileStore: FileStore, ...pathSegments: string[]): string {
+  return getTemporaryUri(fileStore, 'restore', ...pathSegments);
+}
+
+/** Never rejects, because start-up clears the temporary directory. */
+export async function discardExtractedFiles(fileStore: FileStore): Promise<void> {
+  await Promise.allSettled([fileStore.deleteDirectory(getRestoreUri(fileStore))]);
+}
+
+/** Returns the path of the extracted backup, as segments under the restore directory. */
+async function extractBackup({ fileStore, archiver }: Services, uri: string): Promise<string[]> {
+  // Once the picker's copy is here, start-up removes it if the process ends first.
+  const archiveUri = getRestoreUri(fileStore, 'archive.zip');
+  await fileStore.deleteDirectory(getRestoreUri(fileStore));
+  await fileStore.moveFile(uri, archiveUri);
+
+  const entries = await archiver.listEntries(archiveUri).catch((cause: unknown) => {
+    throw new UserError(`Cannot list entries: archiveUri=${archiveUri}`, {
+      userMessage: 'This file isn’t a complete ZIP. Copy the backup to this phone again.',
+      cause,
+    });
+  });
+  const { rootSegments, size } = getArchiveLayout(entries);
+  checkBackupLimits(size);
+  await checkFreeSpace(
+    fileStore,
+    size.unpackedBytes + size.manifestBytes * DATABASE_BYTES_PER_MANIFEST_BYTE,
+  );
+
+  const contentsUri = getRestoreUri(fileStore, CONTENTS_DIRECTORY_NAME);
+  await archiver.extractArchive(archiveUri, contentsUri).catch((cause: unknown) => {
+    throw createDamagedBackupError(`Cannot extract entries: archiveUri=${archiveUri}`, {
+      userDetail: 'it can’t be unpacked, or has been given a password',
+      cause,
+    });
+  });
+  await fileStore.deleteFile(archiveUri);
+
+  return [CONTENTS_DIRECTORY_NAME, ...rootSegments];
+}
+
+/** Extraction has verified each entry's CRC, so an image of the recorded size is intact. */
+async function locateImages(
+  fileStore: FileStore,
+  rootSegments: string[],
+  { tables, images }: Manifest,
+): Promise<Map<string, string>> {
+  const expectedSizes = new Map(images.map((image) => [image.fileName, image.sizeBytes]));
+  const imageUrisByFileName = new Map<string, string>();
+
+  for (const [rowIndex, { fileName }] of tables.receipts.entries()) {
+    const expectedSize = expectedSizes.get(fileName);
+    if (expectedSize === undefined) {
+      continue;
+    }
+
+    const uri = getRestoreUri(fileStore, ...rootSegments, IMAGE_DIRECTORY_NAME, fileName);
+    if ((await fileStore.getFileSize(uri)) !== expectedSize) {
+      throw createInvalidRowError('receipts', rowIndex, 'has had its image removed or changed');
+    }
+    imageUrisByFileName.set(fileName, uri);
+  }
+
+  return imageUrisByFileName;
+}
+
+/** Extracts and validates the file at `pickedUri`, which it consumes. Changes no stored record. */
+export async function openBackup(
+  services: Services,
+  pickedUri: string,
+  reportStage: ReportStage,
+): Promise<ValidatedBackup> {
+  const { fileStore } = services;
+
+  try {
+    reportStage('extracting');
+    const rootSegments = await extractBackup(services, pickedUri);
+
+    reportStage('validatingRecords');
+    const manifestUri = getRestoreUri(fileStore, ...rootSegments, MANIFEST_FILE_NAME);
+    const manifest = decodeManifest(await fileStore.readBytes(manifestUri));
+
+    reportStage('validatingImages');
+    const imageUrisByFileName = await locateImages(fileStore, rootSegments, manifest);
+
+    const { exportedAt, tables } = manifest;
+    const missingImageCount = tables.receipts.length - imageUrisByFileName.size;
+    return { exportedAt, tables, imageUrisByFileName, missingImageCount };
+  } catch (error) {
+    await discardExtractedFiles(fileStore);
+    throw error;
+  }
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { getUserMessage } from '@/lib/user-error';
+
+import { MissingImagesNotice } from './missing-images-notice';
+import type { ValidatedBackup } from './open-backup';
+import { countBackupRecords, formatRecordCounts } from './record-counts';
+
+const FAILURE_MESSAGE = 'Check your phone’s free space, then try again.';
+
+type FilePromptProps = { error: Error | null; isPicking: boolean; onChooseFile: () => void };
+
+export function FilePrompt({ error, isPicking, onChooseFile }: FilePromptProps): ReactElement {
+  const button = <Button label="Choose backup file" isBusy={isPicking} onPress={onChooseFile} />;
+
+  return (
+    <ScreenScrollView>
+      {error ? (
+        <EmptyState
+          icon={FileX}
+          tone="danger"
+          title="Couldn’t restore it"
+          message={`${getUserMessage(error, FAILURE_MESSAGE)} Nothing on this phone has changed.`}
+        >
+          {button}
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={ArchiveRestore}
+          title="Bring your records back"
+          message="Choose the ZIP file that Daysack exported. You’ll see what it holds before anything changes."
+        >
+          {button}
+        </EmptyState>
+      )}
+    </ScreenScrollView>
+  );
+}
+
+export function RestoreSuccess({ backup }: { backup: ValidatedBackup }): ReactElement {
+  const recordsText = formatRecordCounts(countBackupRecords(backup.tables)) ?? 'no records';
+
+  return (
+    <ScreenScrollView>
+      <MissingImagesNotice count={backup.missingImageCount} />
+      <EmptyState
+        icon={CircleCheck}
+        title="Backup restored"
+        message={`This phone now holds ${recordsText}. AI receipt reading is off until you turn it on in Settings.`}
+      >
+        <Button label="Done" className="min-w-40" onPress={() => router.dismissAll()} />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
