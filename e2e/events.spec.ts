@@ -100,3 +100,11 @@ test('a year-long event mounts only the days near the screen', async ({ page }) 
 
   expect(await page.getByRole('switch').count()).toBeLessThan(60);
 });
+
+test('a long event’s days open at today', async ({ page }) => {
+  const event = buildEvent({ startDate: '2026-07-01', endDate: '2027-06-30' });
+
+  await openApp(page, `/events/${event.id}/days`, { seed: { events: [event] } });
+
+  await expect(getVisibleText(page, 'Today')).toBeInViewport();
+});

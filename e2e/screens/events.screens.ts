@@ -59,7 +59,7 @@ captureRoutes([
   ['event-detail-loading', '/events/event', { query: { stall: 'from "events"' } }, 'Event'],
   ['event-days', '/events/exercise/days', sample, 'Today'],
   ['event-days-meals-provided', '/events/event/days', overAllowance, 'Today'],
-  ['event-days-largest', '/events/event/days', largest, 'Clear all'],
+  ['event-days-largest', '/events/event/days', largest, 'Today'],
   ['event-form-new', '/events/new', {}, 'Save event'],
   ['event-form-edit', '/events/exercise/edit', sample, 'Save event'],
   ['event-form-no-rate', '/events/new?countryCode=TR', sample, /^Overlaps/],

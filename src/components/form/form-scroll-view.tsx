@@ -11,8 +11,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ErrorViewsContext } from './field-error';
 
-/** The height of the footer, which sits between the keyboard and the focused field, plus a margin. */
-const KEYBOARD_CLEARANCE = 110;
+/** The footer's height, plus room for an error or suggestions under the focused field. */
+const KEYBOARD_CLEARANCE = 160;
 
 /** Keeps the field visible above its error. */
 const ERROR_SCROLL_MARGIN = 120;

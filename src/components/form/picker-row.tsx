@@ -46,7 +46,7 @@ export function PickerRow({
             <Text
               weight="medium"
               color={isPlaceholder ? 'text-muted' : 'text'}
-              numberOfLines={2}
+
               className="shrink text-right"
             >
               {valueText}

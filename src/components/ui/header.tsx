@@ -8,6 +8,8 @@ import { navigateBack } from '@/lib/navigation';
 import { IconButton } from './icon-button';
 import { MAX_DISPLAY_FONT_SCALE, Text } from './text';
 
+const LONG_TITLE_LENGTH = 36;
+
 type TabHeaderProps = { title: string; action?: ReactNode };
 
 export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
@@ -36,9 +38,9 @@ export function StackHeader({ title, action, onClose }: StackHeaderProps): React
       )}
       <Text
         role="heading"
-        size="heading"
+        size={title.length > LONG_TITLE_LENGTH ? 'secondary' : 'heading'}
         weight="semibold"
-        numberOfLines={2}
+
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         className="flex-1 text-center"
       >

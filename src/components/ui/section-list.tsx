@@ -26,6 +26,8 @@ type SectionListProps<Row> = {
   bottomPadding?: number;
   /** The list scrolls to its top when this changes, as for a new search. */
   scrollResetKey?: string;
+  /** The key of the row at which the list opens. */
+  initialRowKey?: string;
   onEndReached?: () => void;
 };
 
@@ -55,9 +57,14 @@ export function SectionList<Row>({
   emptyState,
   bottomPadding = GUTTER,
   scrollResetKey,
+  initialRowKey,
   onEndReached,
 }: SectionListProps<Row>): ReactElement {
   const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
+  const items = sections.flatMap((section) => flattenSection(section, getRowKey));
+  const initialIndex = items.findIndex(
+    (item) => item.type === 'row' && getRowKey(item.row) === initialRowKey,
+  );
 
   useEffect(() => {
     if (scrollResetKey !== undefined) {
@@ -83,7 +90,8 @@ export function SectionList<Row>({
   return (
     <FlashList
       ref={listRef}
-      data={sections.flatMap((section) => flattenSection(section, getRowKey))}
+      data={items}
+      initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

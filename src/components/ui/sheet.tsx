@@ -7,8 +7,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/lib/use-android-back';
 
 import { IconButton } from './icon-button';
 import { GUTTER, useBottomPadding } from './screen';
@@ -53,18 +55,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     return () => modal?.close();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return;
-    }
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useAndroidBack(isOpen, onClose);
 
   return (
     <BottomSheetModal

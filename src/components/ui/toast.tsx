@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,7 +19,10 @@ const BRIEF_DURATION_MS = 2500;
 const EXTENDED_DURATION_MS = 6000;
 
 /** Clears the tab bar and the floating action button above it. */
-const BOTTOM_OFFSET = 140;
+const TAB_SCREEN_OFFSET = 140;
+
+/** Clears the footer's button. */
+const STACK_SCREEN_OFFSET = 80;
 
 const TOAST_STYLES = {
   success: { icon: CircleCheck, className: 'bg-text' },
@@ -79,7 +83,9 @@ function ToastCard({ message, description, tone = 'success', action }: ToastOpti
 }
 
 function ToastContainer(props: MessageComponentProps): ReactElement {
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const [rootSegment] = useSegments();
+  const offset = rootSegment === '(tabs)' ? TAB_SCREEN_OFFSET : STACK_SCREEN_OFFSET;
+  const marginBottom = useSafeAreaInsets().bottom + offset;
 
   return (
     <View className="mx-4" style={[styles.container, { marginBottom }]}>

@@ -10,15 +10,20 @@ import { getRateOnDate } from '@/features/events/allowance';
 import { listEventDates } from '@/features/events/event-dates';
 import { useEventSummary, useUpdateExcludedDates } from '@/features/events/hooks';
 import type { EventSummary } from '@/features/events/queries';
-import type { CalendarDate } from '@/lib/calendar-date';
+import { type CalendarDate, countDaysBetween } from '@/lib/calendar-date';
+import { useToday } from '@/lib/today';
 
 import { DayRow } from './day-row';
 import { MealsSummaryCard } from './meals-summary-card';
 
 const TITLE = 'Day by day';
 
+/** After this many days, today's row is far from the top, so the list opens at it. */
+const MAX_DAYS_BEFORE_SCROLL = 14;
+
 function DayList({ event, subsistencePenceByDate }: EventSummary): ReactElement {
   const { startDate, endDate } = event;
+  const today = useToday();
   const bottomPadding = useBottomPadding();
   const { mutate: updateExcludedDates } = useUpdateExcludedDates(event.id);
 
@@ -48,6 +53,9 @@ function DayList({ event, subsistencePenceByDate }: EventSummary): ReactElement 
         />
       )}
       header={<MealsSummaryCard event={event} />}
+      initialRowKey={
+        countDaysBetween(startDate, today) > MAX_DAYS_BEFORE_SCROLL ? today : undefined
+      }
       bottomPadding={bottomPadding}
     />
   );

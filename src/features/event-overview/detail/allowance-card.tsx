@@ -7,10 +7,12 @@ import { HeroAmount } from '@/components/ui/hero-amount';
 import { StatRow, StatTile } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import type { Allowance } from '@/features/events/allowance';
-import { formatCountryAndDates, formatEventProgress } from '@/features/events/event-text';
+import { formatEventProgress } from '@/features/events/event-text';
+import { getCountryName } from '@/features/rates/countries';
 import { RateBadge } from '@/features/rates/rate-badge';
 import { formatCount } from '@/lib/count-format';
 import type { EventRecord } from '@/lib/database/schema/events';
+import { formatDateRange } from '@/lib/date-format';
 import { formatInteger } from '@/lib/decimal';
 import { formatPence, formatRemaining } from '@/lib/money';
 import { useToday } from '@/lib/today';
@@ -54,10 +56,13 @@ export function AllowanceCard({
   return (
     <Card className="gap-3.5">
       <View className="flex-row items-center gap-3">
-        <CountryFlag countryCode={event.countryCode} size={28} />
-        <Text weight="medium" className="flex-1">
-          {formatCountryAndDates(event, today)}
-        </Text>
+        <CountryFlag countryCode={event.countryCode} size={36} />
+        <View className="flex-1">
+          <Text weight="medium">{getCountryName(event.countryCode)}</Text>
+          <Text size="secondary" color="text-muted">
+            {formatDateRange(event.startDate, event.endDate, today)}
+          </Text>
+        </View>
         <RateBadge rateLabel={event.rateLabel} />
       </View>
 

@@ -32,19 +32,21 @@ function EventHeading({
   return (
     <Touchable className="min-h-11 flex-row items-center gap-3" onPress={onPress}>
       <CountryFlag countryCode={event.countryCode} size={40} />
-      <View className="flex-1">
-        <Text
-          size={isInProgress ? 'heading' : 'body'}
-          weight={isInProgress ? 'semibold' : 'medium'}
-        >
-          {event.name}
-        </Text>
-        <Text size="secondary" color="text-muted">
-          {formatCountryAndDates(event, today)}
-        </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="max-w-full">
+          <Text
+            size={isInProgress ? 'heading' : 'body'}
+            weight={isInProgress ? 'semibold' : 'medium'}
+          >
+            {event.name}
+          </Text>
+          <Text size="secondary" color="text-muted">
+            {formatCountryAndDates(event, today)}
+          </Text>
+        </View>
+        {isInProgress && <Badge label={progressText} tone="accent" />}
+        {today < event.startDate && <Badge label={progressText} />}
       </View>
-      {isInProgress && <Badge label={progressText} tone="accent" />}
-      {today < event.startDate && <Badge label={progressText} />}
     </Touchable>
   );
 }
