@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { useFormController } from '@/components/form/use-form-controller';
+import { RowGroup } from '@/components/ui/card';
+import { SectionHeader } from '@/components/ui/section-header';
 import { showToast } from '@/components/ui/toast';
 import { navigateBack } from '@/lib/navigation';
 import { useToday } from '@/lib/today';
@@ -12,8 +14,9 @@ import { type JourneyFormData, useSaveJourney } from './hooks';
 import { getInitialValues, type JourneyFormMode } from './initial-values';
 import { CopyJourneyButtons, DeleteJourneyButton } from './journey-actions';
 import { journeySchema, type JourneySubmission } from './journey-schema';
-import { RouteSection } from './route-section';
-import { VehicleSection } from './vehicle-section';
+import { LocationRows } from './location-rows';
+import { MmaSection } from './mma-section';
+import { useMilesAutofill } from './use-miles-autofill';
 import { selectTaxYear } from '../selected-tax-year';
 import { getTaxYear } from '../tax-year';
 
@@ -27,7 +30,8 @@ function closeAfterSave({ journey, returnDate }: JourneySubmission): void {
 
 export function JourneyForm({ mode, title, data }: JourneyFormProps): ReactElement {
   const today = useToday();
-  const editedJourney = mode === 'edit' ? data.journey : undefined;
+  const isNewJourney = mode !== 'edit';
+  const editedJourney = isNewJourney ? undefined : data.journey;
 
   // Computed once, so that a new vehicle or midnight does not reset the form.
   const [defaultValues] = useState(() => getInitialValues(mode, data, today));
@@ -38,6 +42,14 @@ export function JourneyForm({ mode, title, data }: JourneyFormProps): ReactEleme
     onSaved: (_result, submission) => closeAfterSave(submission),
   });
   const { form, allowExit } = controller;
+
+  const milesAutofill = useMilesAutofill(form, data.history.routes, isNewJourney);
+  const locationProps = {
+    form,
+    isNewJourney,
+    knownLocations: data.history.locations,
+    onChange: milesAutofill.fillMiles,
+  };
 
   return (
     <FormScreen
@@ -50,8 +62,14 @@ export function JourneyForm({ mode, title, data }: JourneyFormProps): ReactEleme
     >
       {editedJourney && <CopyJourneyButtons journeyId={editedJourney.id} />}
       <DetailsSection form={form} canAddReturn={mode === 'create'} />
-      <RouteSection form={form} history={data.history} isNewJourney={mode !== 'edit'} />
-      <VehicleSection form={form} vehicles={data.vehicles} />
+
+      <SectionHeader title="Route" />
+      <RowGroup>
+        <LocationRows endpoint="start" {...locationProps} />
+        <LocationRows endpoint="end" {...locationProps} />
+      </RowGroup>
+
+      <MmaSection form={form} autofill={milesAutofill} vehicles={data.vehicles} />
       <ClaimSection form={form} savedStatus={defaultValues.status} />
     </FormScreen>
   );

@@ -1,15 +1,13 @@
 import { useStore } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { TextRow } from '@/components/form/text-row';
 import type { SchemaForm } from '@/components/form/use-form-controller';
 import { Divider } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 
 import type { JourneyFormValues } from './journey-schema';
 import { type JourneyLocation, suggestLocations } from './known-routes';
+import { LocationSuggestions } from './location-suggestions';
 
 const ENDPOINTS = {
   start: {
@@ -40,30 +38,10 @@ function useTypedLocation(
   };
 }
 
-type LocationChipProps = { location: JourneyLocation; label: string; onPress: () => void };
-
-function LocationChip({ location, label, onPress }: LocationChipProps): ReactElement {
-  const postcodeText = location.postcode ?? 'No postcode';
-
-  return (
-    <Touchable
-      aria-label={`${label} ${location.name}, ${postcodeText}`}
-      className="min-h-11 max-w-56 justify-center rounded-tile bg-surface-muted px-3 py-1"
-      onPress={onPress}
-    >
-      <Text size="secondary" weight="medium" numberOfLines={1}>
-        {location.name}
-      </Text>
-      <Text size="caption" color="text-muted">
-        {postcodeText}
-      </Text>
-    </Touchable>
-  );
-}
-
 type LocationRowsProps = {
   form: SchemaForm<JourneyFormValues>;
   endpoint: Endpoint;
+  isNewJourney: boolean;
   knownLocations: readonly JourneyLocation[];
   onChange: () => void;
 };
@@ -72,6 +50,7 @@ type LocationRowsProps = {
 export function LocationRows({
   form,
   endpoint,
+  isNewJourney,
   knownLocations,
   onChange,
 }: LocationRowsProps): ReactElement {
@@ -79,15 +58,30 @@ export function LocationRows({
   const typedLocation = useTypedLocation(form, endpoint);
   const oppositeLocation = useTypedLocation(form, endpoint === 'start' ? 'end' : 'start');
   const suggestions = suggestLocations(knownLocations, typedLocation, oppositeLocation);
+  const [isPostcodeAutofilled, setIsPostcodeAutofilled] = useState(isNewJourney);
+
+  /** A postcode that came with the previous name must not be logged against the new one. */
+  function clearAutofilledPostcode(): void {
+    if (isPostcodeAutofilled) {
+      form.setFieldValue(postcodeField, '', { dontRunListeners: true });
+    }
+    onChange();
+  }
+
+  function markPostcodeTyped(): void {
+    setIsPostcodeAutofilled(false);
+    onChange();
+  }
 
   function selectLocation({ name, postcode }: JourneyLocation): void {
     form.setFieldValue(nameField, name);
     form.setFieldValue(postcodeField, postcode ?? '');
+    setIsPostcodeAutofilled(true);
   }
 
   return (
     <>
-      <form.Field name={nameField} listeners={{ onChange }}>
+      <form.Field name={nameField} listeners={{ onChange: clearAutofilledPostcode }}>
         {(field) => (
           <TextRow
             field={field}
@@ -99,25 +93,11 @@ export function LocationRows({
         )}
       </form.Field>
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-1.5 px-4 pb-3"
-        >
-          {suggestions.map((location) => (
-            <LocationChip
-              key={`${location.name} ${location.postcode}`}
-              location={location}
-              label={nameLabel}
-              onPress={() => selectLocation(location)}
-            />
-          ))}
-        </ScrollView>
+        <LocationSuggestions label={nameLabel} locations={suggestions} onSelect={selectLocation} />
       )}
 
       <Divider />
-      <form.Field name={postcodeField} listeners={{ onChange }}>
+      <form.Field name={postcodeField} listeners={{ onChange: markPostcodeTyped }}>
         {(field) => (
           <TextRow
             field={field}

@@ -16,15 +16,15 @@ export function PaymentPreview({ form }: { form: SchemaForm<JourneyFormValues> }
   const payment = describePayment({ miles, mmaRate });
 
   return (
-    <View accessible className="flex-row items-center gap-3 bg-accent-container px-4 py-3">
-      <View className="flex-1">
+    <View accessible className="bg-accent-container px-4 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="medium">{hasReturn ? 'MMA each way' : 'MMA payment'}</Text>
-        <Text size="secondary" color="text-muted">
-          {payment?.calculationText ?? 'Needs the miles and rate'}
+        <Text size="figure" weight="bold" color={payment ? 'text' : 'text-muted'}>
+          {formatPence(payment?.amountPence ?? 0)}
         </Text>
       </View>
-      <Text size="figure" weight="bold" color={payment ? 'text' : 'text-muted'}>
-        {formatPence(payment?.amountPence ?? 0)}
+      <Text size="secondary" color="text-muted">
+        {payment?.calculationText ?? 'Worked out from the miles and rate'}
       </Text>
     </View>
   );

@@ -6,15 +6,14 @@ import { PickerRow } from '@/components/form/picker-row';
 import { SelectRow } from '@/components/form/select-row';
 import { TextRow } from '@/components/form/text-row';
 import type { SchemaForm } from '@/components/form/use-form-controller';
-import { RowGroup } from '@/components/ui/card';
-import { SectionHeader } from '@/components/ui/section-header';
+import { Divider } from '@/components/ui/card';
 import type { VehicleRecord } from '@/lib/database/schema/vehicles';
 
 import { formatDefaultMmaRate } from './initial-values';
 import type { JourneyFormValues } from './journey-schema';
 import { formatMmaRate, parseMmaRate } from '../mma';
 
-const ADD_VEHICLE_ACTION = {
+export const ADD_VEHICLE_ACTION = {
   label: 'Add vehicle',
   onPress: () => router.navigate('/vehicles/new'),
 };
@@ -38,12 +37,13 @@ function useAddedVehicleListener(
   }, [vehicles]);
 }
 
-type VehicleSectionProps = {
+type VehicleRowsProps = {
   form: SchemaForm<JourneyFormValues>;
   vehicles: readonly VehicleRecord[];
 };
 
-export function VehicleSection({ form, vehicles }: VehicleSectionProps): ReactElement {
+/** The vehicle and its MMA rate. */
+export function VehicleRows({ form, vehicles }: VehicleRowsProps): ReactElement {
   const options = vehicles.map(({ id, label }) => ({ value: id, label }));
   const hasVehicles = vehicles.length > 0;
 
@@ -73,43 +73,38 @@ export function VehicleSection({ form, vehicles }: VehicleSectionProps): ReactEl
 
   return (
     <>
-      <SectionHeader
-        title="Motor Mileage Allowance"
-        action={hasVehicles ? ADD_VEHICLE_ACTION : undefined}
-      />
-      <RowGroup>
-        <form.Field name="vehicleId">
-          {(field) =>
-            hasVehicles ? (
-              <SelectRow
-                field={{ state: field.state, handleChange: selectVehicle }}
-                label="Vehicle"
-                options={options}
-              />
-            ) : (
-              <PickerRow
-                label="Vehicle"
-                valueText={ADD_VEHICLE_ACTION.label}
-                isPlaceholder
-                error={getFieldError(field)}
-                onPress={ADD_VEHICLE_ACTION.onPress}
-              />
-            )
-          }
-        </form.Field>
-        <form.Field name="mmaRate">
-          {(field) => (
-            <TextRow
-              field={field}
-              label="MMA per mile"
-              placeholder="Pence"
-              inputMode="decimal"
-              selectTextOnFocus
-              onBlur={normalizeRateText}
+      <form.Field name="vehicleId">
+        {(field) =>
+          hasVehicles ? (
+            <SelectRow
+              field={{ state: field.state, handleChange: selectVehicle }}
+              label="Vehicle"
+              options={options}
             />
-          )}
-        </form.Field>
-      </RowGroup>
+          ) : (
+            <PickerRow
+              label="Vehicle"
+              valueText={ADD_VEHICLE_ACTION.label}
+              isPlaceholder
+              error={getFieldError(field)}
+              onPress={ADD_VEHICLE_ACTION.onPress}
+            />
+          )
+        }
+      </form.Field>
+      <Divider />
+      <form.Field name="mmaRate">
+        {(field) => (
+          <TextRow
+            field={field}
+            label="MMA per mile"
+            placeholder="Pence"
+            inputMode="decimal"
+            selectTextOnFocus
+            onBlur={normalizeRateText}
+          />
+        )}
+      </form.Field>
     </>
   );
 }
