@@ -24,16 +24,15 @@ export function ClaimListHeader({ summary }: { summary: ClaimsSummary | undefine
 
   return (
     <View className="gap-3">
-      {isSearchOpen ? (
+      {isSearchOpen && (
         <SearchField
           label="Search description or event"
           value={searchText}
           onChangeText={setSearchText}
           autoFocus
         />
-      ) : (
-        <TotalsCard totals={summary?.totals} />
       )}
+      {!isSearchOpen && summary?.hasClaims !== false && <TotalsCard totals={summary?.totals} />}
       <SegmentedControl
         label="Filter by status"
         options={FILTER_OPTIONS}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { groupByMonth } from '@/components/month-sections';
 import { ErrorState } from '@/components/ui/error-state';
 import { FAB_CLEARANCE } from '@/components/ui/fab';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -14,7 +15,6 @@ import { ClaimRow } from './claim-row';
 import { ClaimsEmptyState } from './claims-empty-state';
 import { useClaimList, useClaimsSummary } from './hooks';
 import { useClaimListStore } from './list-store';
-import { groupByMonth } from './month-sections';
 import type { ClaimListItem } from './queries';
 
 function ListSkeleton(): ReactElement {
@@ -34,7 +34,7 @@ function SwipeHint(): ReactElement {
 }
 
 export function ClaimList({ onAddClaim }: { onAddClaim: () => void }): ReactElement {
-  const { filter, searchText, setFilter } = useClaimListStore();
+  const { filter, isSearchOpen, searchText, setFilter } = useClaimListStore();
   const listQuery = useClaimList(filter, searchText.trim());
   const summaryQuery = useClaimsSummary();
 
@@ -69,6 +69,7 @@ export function ClaimList({ onAddClaim }: { onAddClaim: () => void }): ReactElem
       footer={rows.some((claim) => claim.status !== 'paid') ? <SwipeHint /> : undefined}
       emptyState={isLoading ? <ListSkeleton /> : <ClaimsEmptyState onAddClaim={onAddClaim} />}
       bottomPadding={FAB_CLEARANCE}
+      scrollResetKey={isSearchOpen ? searchText : undefined}
       onEndReached={() => loadNextPage(listQuery)}
     />
   );

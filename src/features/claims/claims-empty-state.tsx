@@ -60,7 +60,7 @@ export function ClaimsEmptyState({ onAddClaim }: { onAddClaim: () => void }): Re
   return (
     <EmptyState {...EMPTY_STATES[filter]}>
       {filter === 'all' ? (
-        <Button label="Add your first claim" icon={Plus} onPress={onAddClaim} />
+        <Button label="Add claim" icon={Plus} onPress={onAddClaim} />
       ) : (
         <Button label="Show all claims" variant="surface" onPress={() => setFilter('all')} />
       )}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 
 import { ClaimList } from './claim-list';
+import { useClaimsSummary } from './hooks';
 import { useClaimListStore } from './list-store';
 
 function openNewClaim(): void {
@@ -17,6 +18,7 @@ function openNewClaim(): void {
 
 export function ClaimsScreen(): ReactElement {
   const { isSearchOpen, toggleSearch } = useClaimListStore();
+  const { data: summary } = useClaimsSummary();
 
   return (
     <Screen>
@@ -30,9 +32,8 @@ export function ClaimsScreen(): ReactElement {
           />
         }
       />
-      {/* A new key returns the list to its top, where the search field is. */}
-      <ClaimList key={isSearchOpen ? 'search' : 'browse'} onAddClaim={openNewClaim} />
-      {!isSearchOpen && <Fab label="Add claim" onPress={openNewClaim} />}
+      <ClaimList onAddClaim={openNewClaim} />
+      {summary?.hasClaims && !isSearchOpen && <Fab label="Add claim" onPress={openNewClaim} />}
     </Screen>
   );
 }

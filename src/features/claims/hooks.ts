@@ -17,7 +17,11 @@ import {
   updateClaimStatus,
 } from './queries';
 
-export type ClaimsSummary = { totals: StatusTotals; dueDrafts: DueDrafts | null };
+export type ClaimsSummary = {
+  totals: StatusTotals;
+  dueDrafts: DueDrafts | null;
+  hasClaims: boolean;
+};
 
 export function useClaimList(filter: ClaimFilter, searchText: string): PagedQuery<ClaimListItem> {
   const { database } = useServices();
@@ -40,7 +44,7 @@ export function useClaimsSummary(): UseQueryResult<ClaimsSummary> {
         getDueDrafts(database, today),
       ]);
 
-      return { totals, dueDrafts };
+      return { totals, dueDrafts, hasClaims: Object.values(totals).some((pence) => pence > 0) };
     },
   });
 }

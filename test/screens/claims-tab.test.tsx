@@ -1,0 +1,149 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { useClaimListStore } from '@/features/claims/list-store';
+import { buildClaim } from '@dev/seed/factories';
+import { buildSampleSeed } from '@dev/seed/sample-seed';
+
+import { TODAY } from '../fixed-clock';
+import { fillField, pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+async function openClaimsTab(seed = buildSampleSeed(TODAY)) {
+  const services = await createTestServices(seed);
+  await renderApp('/claims', services);
+  await screen.findByLabelText(/^To submit: £/);
+
+  return services;
+}
+
+function selectFilter(name: string) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+}
+
+async function advanceRow(name: RegExp) {
+  fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'advance' },
+  });
+}
+
+function waitForRemoval(text: string) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+beforeEach(() => useClaimListStore.setState(useClaimListStore.getInitialState()));
+
+it('shows the totals to submit, waiting and paid', async () => {
+  await openClaimsTab();
+
+  expect(screen.getByLabelText('To submit: £380.20')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Waiting: £459.40')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Paid: £131.45')).toBeOnTheScreen();
+});
+
+it('groups claims by month', async () => {
+  await openClaimsTab({ claims: [buildClaim(), buildClaim(), buildClaim({ date: '2026-01-31' })] });
+
+  const headings = await screen.findAllByRole('heading', { name: /^January/ });
+
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    'January 2027',
+    'January 2026',
+  ]);
+});
+
+it.each([
+  ['All', 'No claims yet'],
+  ['Draft', 'Nothing to submit'],
+  ['Submitted', 'Nothing waiting'],
+  ['Paid', 'Nothing paid yet'],
+])('gives the empty %s filter the title %p', async (filter, expectedTitle) => {
+  await renderApp('/claims', await createTestServices());
+
+  selectFilter(filter);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('finds claims by their event’s name', async () => {
+  await openClaimsTab();
+
+  await pressButton('Search claims');
+  await fillField('Search description or event', 'signals');
+
+  await waitForRemoval('Airport train');
+  expect(await screen.findByText('Hotel, 4 nights')).toBeOnTheScreen();
+});
+
+it('extends a search without a match in one filter to all claims', async () => {
+  await openClaimsTab();
+  selectFilter('Paid');
+  await pressButton('Search claims');
+  await fillField('Search description or event', 'airport');
+
+  await pressButton('Search all claims');
+
+  expect(await screen.findByText('Airport train')).toBeOnTheScreen();
+});
+
+it('leads from the notice to only the drafts that are due', async () => {
+  await openClaimsTab();
+
+  await pressButton(/^1 draft is due in 6 days/);
+
+  await waitForRemoval('Airport train');
+  expect(await screen.findByText('Station parking')).toBeOnTheScreen();
+});
+
+it('advances a claim with a haptic through its accessibility action', async () => {
+  const services = await openClaimsTab({ claims: [buildClaim()] });
+
+  await advanceRow(/^Lunch/);
+
+  expect(await screen.findByLabelText('Waiting: £12.00')).toBeOnTheScreen();
+  expect(services.playHaptic).toHaveBeenCalledWith('success');
+});
+
+it('restores the previous status with Undo', async () => {
+  await openClaimsTab({ claims: [buildClaim({ status: 'submitted' })] });
+  await advanceRow(/^Lunch/);
+  await screen.findByLabelText('Paid: £12.00');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Waiting: £12.00')).toBeOnTheScreen();
+});
+
+it('reports a failed status change', async () => {
+  const services = await openClaimsTab({ claims: [buildClaim()] });
+  services.database.failStatements('update "claims"');
+
+  await advanceRow(/^Lunch/);
+
+  expect(await screen.findByText('Couldn’t change the status')).toBeOnTheScreen();
+});
+
+it('loads the claims after Retry', async () => {
+  const services = await createTestServices({ claims: [buildClaim()] });
+  services.database.failStatements('from "claims"');
+  await renderApp('/claims', services);
+  await screen.findByText('Couldn’t load your claims');
+
+  services.database.beforeStatement.mockReset();
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Lunch')).toBeOnTheScreen();
+});
+
+it('totals 20,000 claims while loading one page of them', async () => {
+  const { database } = await openClaimsTab({
+    claims: Array.from({ length: 20_000 }, () => buildClaim()),
+  });
+  await screen.findAllByText('Lunch');
+
+  const statements = database.beforeStatement.mock.calls.map(([sql]) => sql);
+
+  expect(screen.getByLabelText('To submit: £240,000.00')).toBeOnTheScreen();
+  expect(statements.filter((sql) => sql.startsWith('select "claims"."id"'))).toEqual([
+    expect.stringMatching(/limit \?$/),
+  ]);
+});
