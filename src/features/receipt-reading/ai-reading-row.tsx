@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 
 import { AiReadingSwitch } from './ai-reading-switch';
 import { useReaderSetup } from './hooks';
-import { getReaderStatus } from './reader-setup';
+import { getReaderStatus, isSetupComplete } from './reader-setup';
 import { READER_STATUS_TEXT } from './status-text';
 
 function openSettings(): void {
@@ -33,7 +33,7 @@ export function AiReadingRow(): ReactElement {
       {setup && (
         <AiReadingSwitch
           isOn={setup.aiEnabled}
-          onEnabled={setup.keyState === 'stored' ? undefined : openSettings}
+          onEnabled={isSetupComplete(setup) ? undefined : openSettings}
         />
       )}
     </View>

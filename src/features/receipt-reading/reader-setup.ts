@@ -33,10 +33,14 @@ export function isProviderSet({ endpoint, model }: Provider): boolean {
   return endpoint !== '' && model !== '';
 }
 
+export function isSetupComplete(setup: ReaderSetup): boolean {
+  return isProviderSet(setup) && setup.keyState === 'stored';
+}
+
 export function getReaderStatus(setup: ReaderSetup): ReaderStatus {
   if (!setup.aiEnabled) {
     return 'off';
   }
 
-  return isProviderSet(setup) && setup.keyState === 'stored' ? 'ready' : 'incomplete';
+  return isSetupComplete(setup) ? 'ready' : 'incomplete';
 }

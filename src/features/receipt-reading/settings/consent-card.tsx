@@ -27,7 +27,7 @@ export function ConsentCard({ setup }: { setup: ReaderSetup }): ReactElement {
   return (
     <RowGroup>
       <ListRow
-        title="Suggest totals"
+        title="AI receipt reading"
         subtitle={READER_STATUS_TEXT[status]}
         leading={<IconTile icon={ScanText} tone={status === 'ready' ? 'accent' : 'neutral'} />}
         trailing={<AiReadingSwitch isOn={setup.aiEnabled} />}

@@ -7,8 +7,18 @@ import { getUserMessage } from '@/lib/user-error';
 
 import { AI_FAILURE_MESSAGES } from '../failure-messages';
 import type { ReadingResult } from '../read-receipt';
+import type { ReaderStatus } from '../reader-setup';
 
-type TrialNoticeProps = { result: ReadingResult | null | undefined; error: Error | null };
+const NOT_READY_MESSAGES = {
+  off: 'Turn on AI receipt reading to try it.',
+  incomplete: 'Add your API key to try it.',
+};
+
+type TrialNoticeProps = {
+  status: ReaderStatus;
+  result: ReadingResult | null | undefined;
+  error: Error | null;
+};
 
 function formatTotal(totalHundredths: number, currency: string | null): string {
   if (currency === 'GBP') {
@@ -18,10 +28,13 @@ function formatTotal(totalHundredths: number, currency: string | null): string {
   return `${formatPenceAsDecimal(totalHundredths)} ${currency ?? 'in an unknown currency'}`;
 }
 
-export function TrialNotice({ result, error }: TrialNoticeProps): ReactElement | null {
+export function TrialNotice({ status, result, error }: TrialNoticeProps): ReactElement | null {
   if (error !== null) {
     const message = getUserMessage(error, 'Check that your phone has free space, then try again.');
     return <Notice tone="danger" title="Couldn’t try it" message={message} />;
+  }
+  if (status !== 'ready') {
+    return <Notice tone="info" message={NOT_READY_MESSAGES[status]} />;
   }
   if (result?.aiFailureReason) {
     const message = AI_FAILURE_MESSAGES[result.aiFailureReason];

@@ -5,18 +5,13 @@ import { UserError } from '@/lib/user-error';
 import { type ReadingResult, readReceipt } from '../read-receipt';
 import { getReaderSetup, getReaderStatus } from '../reader-setup';
 
-const NOT_READY_MESSAGES = {
-  off: 'Turn on AI receipt reading first.',
-  incomplete: 'Add your API key first.',
-};
-
-/** Reads one photo from the library and keeps no copy. Resolves to null when the user cancels. */
+/**
+ * Reads one photo from the library and keeps no copy. Resolves to null when the reader is not ready
+ * or the user cancels.
+ */
 export async function runTrialReading(services: Services): Promise<ReadingResult | null> {
-  const status = getReaderStatus(await getReaderSetup(services));
-  if (status !== 'ready') {
-    throw new UserError(`Reader is not ready: status=${status}`, {
-      userMessage: NOT_READY_MESSAGES[status],
-    });
+  if (getReaderStatus(await getReaderSetup(services)) !== 'ready') {
+    return null;
   }
 
   const pickResult = await services.imagePicker.pickFromLibrary(1);
