@@ -7,7 +7,7 @@ const MAX_LONG_EDGE_PX = 2000;
 /** Takes precedence over MAX_LONG_EDGE_PX, so that a long e-receipt stays legible. */
 const MIN_SHORT_EDGE_PX = 720;
 
-const LOW_SPACE_BYTES = 20 * 1024 ** 2;
+const MIN_FREE_BYTES = 20 * 1024 ** 2;
 
 const FULL_DISK_MESSAGE = 'Your phone is out of space. Free some, then try again.';
 const UNREADABLE_MESSAGE = 'The image couldn’t be opened. Try another one, or take a new photo.';
@@ -26,7 +26,7 @@ export async function createImageError(fileStore: FileStore, cause: unknown): Pr
   const freeBytes = await fileStore.getFreeBytes();
 
   return new UserError(`Image processing failed: freeBytes=${freeBytes}`, {
-    userMessage: freeBytes < LOW_SPACE_BYTES ? FULL_DISK_MESSAGE : UNREADABLE_MESSAGE,
+    userMessage: freeBytes < MIN_FREE_BYTES ? FULL_DISK_MESSAGE : UNREADABLE_MESSAGE,
     cause,
   });
 }
@@ -40,6 +40,12 @@ export async function prepareReceiptImage(
   pickedUri: string,
 ): Promise<ReceiptImage> {
   try {
+    // On a full disk, Android's encoder writes a truncated file and reports success.
+    const freeBytes = await fileStore.getFreeBytes();
+    if (freeBytes < MIN_FREE_BYTES) {
+      throw new Error(`freeBytes=${freeBytes} is below minimum=${MIN_FREE_BYTES}`);
+    }
+
     return await imageResizer.resizeImage(pickedUri, getTargetWidth);
   } catch (error) {
     throw await createImageError(fileStore, error);

@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import { useEffect } from 'react';
 
 import type { SchemaForm } from '@/components/form/use-form-controller';
+import { showToast } from '@/components/ui/toast';
 import { getReceiptEdits, useFormReceipts } from '@/features/receipts/receipt-edits';
 import { useServices } from '@/lib/services/context';
 
@@ -32,12 +33,17 @@ export function FormDraftWriter({ form, formId, claimId, isEnabled }: FormDraftW
       return;
     }
 
-    writeFormDraft(flagStore, {
-      claimId,
-      values,
-      addedReceipts: edits.added,
-      removedReceiptIds: edits.removed.map((receipt) => receipt.id),
-    });
+    try {
+      writeFormDraft(flagStore, {
+        claimId,
+        values,
+        addedReceipts: edits.added,
+        removedReceiptIds: edits.removed.map((receipt) => receipt.id),
+      });
+    } catch {
+      // An error that leaves an effect would replace the form with the error screen.
+      showToast({ tone: 'warning', message: 'Your phone is low on space. Save this claim soon.' });
+    }
   }, [flagStore, formId, claimId, isEnabled, values, receipts]);
 
   return null;
