@@ -67,7 +67,7 @@ export function AddReceiptSheet({ capture }: { capture: ReceiptCapture }): React
         )}
       </View>
       <Text size="secondary" color="text-muted" className="px-1 pt-2">
-        Receipts are kept on this phone, without their location.
+        Photos are saved without their location.
       </Text>
     </Sheet>
   );

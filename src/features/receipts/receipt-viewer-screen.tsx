@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
@@ -75,7 +75,7 @@ export function ReceiptViewerScreen(): ReactElement | null {
         title={receipts.length > 1 ? `Receipt ${index + 1} of ${receipts.length}` : 'Receipt'}
         action={
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label="Delete receipt"
             color="danger"
             onPress={() => confirmDeletion(receipt)}

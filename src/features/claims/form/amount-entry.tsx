@@ -36,7 +36,7 @@ export function AmountEntry({ field, autoFocus, hint }: AmountEntryProps): React
         onPress={() => inputRef.current?.focus()}
       >
         <Text aria-hidden size="title" weight="semibold" color="text-muted">
-          £
+          {text.includes('£') ? null : '£'}
         </Text>
         {/* The invisible copy sizes the input. The overhang holds a new digit until the next render. */}
         <View className="shrink">

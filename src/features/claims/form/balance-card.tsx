@@ -6,7 +6,7 @@ import { Stat, StatRow } from '@/components/ui/stat';
 import { Text, type TextColor } from '@/components/ui/text';
 import type { LimitLevel } from '@/features/events/claim-limit';
 import { EstimateBadge } from '@/features/rates/rate-badge';
-import { formatBalance, formatPence } from '@/lib/money';
+import { formatBalance, formatPence, formatRemaining } from '@/lib/money';
 
 import { useProjection } from './projection-context';
 
@@ -32,7 +32,7 @@ export function BalanceCard(): ReactElement | null {
           <Stat
             key={scope}
             label={`Left ${scope}`}
-            value={level === 'over' ? formatBalance(balancePence) : formatPence(balancePence)}
+            value={formatRemaining(balancePence)}
             color={LEVEL_COLORS[level]}
           />
         ))}

@@ -63,12 +63,6 @@ export function ClaimForm({ initialState }: { initialState: InitialFormState }):
     }
   }, [isRecovered]);
 
-  async function deleteAndClose(): Promise<void> {
-    await deleteSavedClaim();
-    controller.allowExit();
-    navigateBack();
-  }
-
   return (
     <FormScreen
       controller={controller}
@@ -76,7 +70,12 @@ export function ClaimForm({ initialState }: { initialState: InitialFormState }):
       saveLabel="Save claim"
       headerAction={
         savedClaim && (
-          <DeleteClaimButton claim={savedClaim} formId={formId} onDelete={deleteAndClose} />
+          <DeleteClaimButton
+            claim={savedClaim}
+            formId={formId}
+            deleteRecord={deleteSavedClaim}
+            allowExit={controller.allowExit}
+          />
         )
       }
       hasExternalChanges={hasStoredDraft}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { showToast } from '@/components/ui/toast';
 import { closeReceiptEdits, getReceiptEdits } from '@/features/receipts/receipt-edits';
 import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
@@ -54,6 +55,7 @@ export function useClaimActions(formId: string, initialState: InitialFormState):
       const deletedReceipts = await deleteClaim(database, claimId);
       await closeForm([...deletedReceipts, ...getAddedReceipts()]);
     },
+    onSuccess: () => showToast({ message: 'Claim deleted' }),
   });
 
   return {
