@@ -3,17 +3,10 @@ import { expect } from '@playwright/test';
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 
 import { openApp, test } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen } from '../support/capture';
 import { fillField, getButton, getVisibleText, openPicker, pressButton } from '../support/controls';
 
 const event = buildEvent({ claimLimitPence: 90000 });
-
-test('new claim', async ({ page }) => {
-  await openApp(page, '/claims/new', { seed: { events: [event] } });
-  await getVisibleText(page, 'Left today').waitFor();
-
-  await captureScreen(page, 'claim-form-new');
-});
 
 test('largest amount and longest text, over the limit', async ({ page }) => {
   const name = 'Exercise Northern Endurance multinational cold weather phase';
@@ -91,14 +84,15 @@ test('failed save', async ({ page }) => {
   await captureScreen(page, 'claim-form-save-error');
 });
 
-for (const [state, query] of Object.entries({
-  loading: { stall: 'from "claims"' },
-  error: { fail: 'from "claims"' },
-  missing: {},
-})) {
-  test(`${state} claim`, async ({ page }) => {
-    await openApp(page, '/claims/deleted', { query });
-
-    await captureScreen(page, `claim-form-${state}`);
-  });
-}
+captureRoutes([
+  ['claim-form-new', '/claims/new', { seed: { events: [event] } }, 'Left today'],
+  [
+    'claim-form-meals-provided',
+    '/claims/new',
+    { seed: { events: [{ ...event, excludedDates: ['2027-01-08'] }] } },
+    'Meals are provided on this day',
+  ],
+  ['claim-form-loading', '/claims/1', { query: { stall: 'from "claims"' } }, 'Edit claim'],
+  ['claim-form-error', '/claims/1', { query: { fail: 'from "claims"' } }, 'Retry'],
+  ['claim-form-missing', '/claims/1', {}, 'Go back'],
+]);

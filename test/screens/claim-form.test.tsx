@@ -1,0 +1,177 @@
+import { onlineManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
+
+import { listAllFileNames, listClaimRows, saveClaim, selectStatus } from '../claim-form';
+import { NOW } from '../fixed-clock';
+import { fillField, pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+const event = buildEvent({ claimLimitPence: 10000 });
+
+describe('a new claim', () => {
+  afterEach(() => onlineManager.setOnline(true));
+
+  it('defaults to today, subsistence and the event in progress', async () => {
+    const services = await createTestServices({ events: [event] });
+    await renderApp('/claims/new', services);
+
+    await fillField('Amount', '12,50');
+    await saveClaim();
+
+    expect(await listClaimRows(services)).toMatchObject([
+      { eventId: event.id, date: '2027-01-08', category: 'subsistence', amountPence: 1250 },
+    ]);
+  });
+
+  it('saves nothing when the amount is 0', async () => {
+    const services = await createTestServices();
+    await renderApp('/claims/new', services);
+
+    await fillField('Amount', '0');
+    await pressButton('Save claim');
+
+    expect(await screen.findByText('Enter an amount above £0.00')).toBeOnTheScreen();
+    expect(await listClaimRows(services)).toEqual([]);
+  });
+
+  it('shows what will be left, with the estimate label', async () => {
+    await renderApp('/claims/new', await createTestServices({ events: [event] }));
+
+    await fillField('Amount', '20');
+
+    expect(await screen.findByLabelText('Left today: £34.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Left for this event: £520.00')).toBeOnTheScreen();
+    expect(screen.getAllByText('Estimate')).toHaveLength(2);
+  });
+
+  it('warns before a save that passes the limit', async () => {
+    await renderApp('/claims/new', await createTestServices({ events: [event] }));
+
+    await fillField('Amount', '120');
+
+    expect(await screen.findByText('This event will be £20.00 over its limit')).toBeOnTheScreen();
+  });
+
+  it('saves past the limit and warns afterwards', async () => {
+    await renderApp('/claims/new', await createTestServices({ events: [event] }));
+
+    await fillField('Amount', '120');
+    await saveClaim();
+
+    expect(screen.getByText('This event is now £20.00 over its claim limit.')).toBeOnTheScreen();
+  });
+
+  it('saves with no network', async () => {
+    const services = await createTestServices();
+    await renderApp('/claims/new', services);
+    onlineManager.setOnline(false);
+
+    await fillField('Amount', '5');
+    await saveClaim();
+
+    expect(await listClaimRows(services)).toHaveLength(1);
+    expect(services.connectivity.isOffline).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['the Close button', () => pressButton('Close')],
+    ['a system back action', () => act(() => router.back())],
+  ])('asks before %s discards typed text', async (_trigger, closeForm) => {
+    await renderApp('/claims/new', await createTestServices());
+    await fillField('Description', 'Dinner');
+
+    await closeForm();
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Dinner')).toBeOnTheScreen();
+  });
+});
+
+describe('a submitted claim', () => {
+  const claim = buildClaim({ eventId: event.id, date: '2027-01-02', status: 'submitted' });
+  const receipt = buildReceipt({ claimId: claim.id });
+
+  async function openClaim() {
+    const services = await createTestServices({
+      events: [event],
+      claims: [claim],
+      receipts: [receipt],
+    });
+    await renderApp(`/claims/${claim.id}`, services);
+
+    return services;
+  }
+
+  it('shows its stamp', async () => {
+    await openClaim();
+
+    expect(await screen.findByText('Submitted 2 Jan')).toBeOnTheScreen();
+  });
+
+  it('says that its date is outside its event', async () => {
+    await openClaim();
+
+    expect(await screen.findByText('This date is outside the event')).toBeOnTheScreen();
+  });
+
+  it('keeps its first stamp when it moves to paid', async () => {
+    const services = await openClaim();
+
+    await selectStatus('Paid');
+    await saveClaim();
+
+    expect(await listClaimRows(services)).toEqual([{ ...claim, status: 'paid', paidAt: NOW }]);
+  });
+
+  it('loses its stamp when it is reverted to draft', async () => {
+    const services = await openClaim();
+
+    await pressButton('Revert to draft');
+    await saveClaim();
+
+    expect(await listClaimRows(services)).toMatchObject([{ status: 'draft', submittedAt: null }]);
+  });
+
+  it('gets a new stamp when it is reverted and submitted again', async () => {
+    const services = await openClaim();
+
+    await pressButton('Revert to draft');
+    await selectStatus('Submitted');
+    await saveClaim();
+
+    expect(await listClaimRows(services)).toMatchObject([{ submittedAt: NOW }]);
+  });
+
+  it('names its receipts and their retention date before a deletion', async () => {
+    await openClaim();
+
+    await pressButton('Delete claim');
+
+    expect(await screen.findByText(/its 1 receipt .* until 2 Jan 2029/)).toBeOnTheScreen();
+  });
+
+  it('is deleted with its files', async () => {
+    const services = await openClaim();
+
+    await pressButton('Delete claim');
+    await pressButton('Delete');
+    await screen.findByText('Claim deleted');
+
+    expect(await listClaimRows(services)).toEqual([]);
+    expect(listAllFileNames(services)).toEqual([]);
+  });
+
+  it('keeps its files when the deletion fails', async () => {
+    const services = await openClaim();
+    services.database.failStatements('COMMIT');
+
+    await pressButton('Delete claim');
+    await pressButton('Delete');
+    await screen.findByText(/^Couldn’t delete this claim/);
+
+    expect(listAllFileNames(services)).toEqual([receipt.fileName]);
+  });
+});

@@ -1,0 +1,188 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { buildClaim, buildReceipt } from '@dev/seed/factories';
+
+import {
+  addReceipts,
+  discardForm,
+  listAllFileNames,
+  listClaimRows,
+  listReceiptRows,
+  saveClaim,
+  suspendCalls,
+  waitUntilAbsent,
+} from '../claim-form';
+import { createMemoryFileStore } from '../fakes';
+import { fillField, pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+const claim = buildClaim({ status: 'submitted' });
+const receipts = [buildReceipt({ claimId: claim.id }), buildReceipt({ claimId: claim.id })];
+const fileNames = receipts.map((receipt) => receipt.fileName);
+
+async function openClaim() {
+  const services = await createTestServices({ claims: [claim], receipts });
+  await renderApp(`/claims/${claim.id}`, services);
+
+  return services;
+}
+
+async function deleteInViewer(receiptNumber: number) {
+  await pressButton(`View receipt ${receiptNumber}`);
+  await pressButton('Delete receipt');
+  await pressButton('Delete');
+  await waitUntilAbsent('Delete this receipt?');
+}
+
+async function replaceFirstReceipt(services) {
+  await deleteInViewer(1);
+  await pressButton('Back');
+  await addReceipts(services);
+}
+
+it('keeps both receipts when the amount is edited', async () => {
+  const services = await openClaim();
+
+  await fillField('Amount', '30');
+  await saveClaim();
+
+  expect(await listReceiptRows(services)).toEqual(receipts);
+  expect(listAllFileNames(services)).toEqual(fileNames);
+});
+
+it('leaves exactly the saved receipts when the form is discarded', async () => {
+  const services = await openClaim();
+  await replaceFirstReceipt(services);
+
+  await discardForm();
+
+  expect(await listReceiptRows(services)).toEqual(receipts);
+  expect(listAllFileNames(services)).toEqual(fileNames);
+});
+
+it.each([
+  'BEGIN',
+  'insert into "claims"',
+  'delete from "receipts"',
+  'insert into "receipts"',
+  'COMMIT',
+])('loses nothing when a save fails at %s', async (sqlFragment) => {
+  const services = await openClaim();
+  await fillField('Amount', '30');
+  await replaceFirstReceipt(services);
+  services.database.failStatements(sqlFragment);
+
+  await pressButton('Save claim');
+  await screen.findByText('Couldn’t save');
+
+  expect(screen.getByDisplayValue('30')).toBeOnTheScreen();
+  expect(await listClaimRows(services)).toEqual([claim]);
+  expect(await listReceiptRows(services)).toEqual(receipts);
+  expect(listAllFileNames(services)).toEqual([...fileNames, expect.any(String)]);
+});
+
+it('applies the receipt changes when a failed save is repeated', async () => {
+  const services = await openClaim();
+  await replaceFirstReceipt(services);
+  services.database.failStatements('COMMIT');
+  await pressButton('Save claim');
+  await screen.findByText('Couldn’t save');
+  services.database.beforeStatement.mockReset();
+
+  await saveClaim();
+
+  const rows = await listReceiptRows(services);
+  expect(rows).toMatchObject([receipts[1], { width: 1500, height: 2000 }]);
+  expect(listAllFileNames(services)).toEqual(rows.map((row) => row.fileName));
+});
+
+it('completes a save when the file of a removed receipt cannot be deleted', async () => {
+  const services = await openClaim();
+  await replaceFirstReceipt(services);
+  services.fileStore.deleteFile = jest.fn().mockRejectedValue(new Error('EIO'));
+
+  await saveClaim();
+
+  expect(await listReceiptRows(services)).toMatchObject([receipts[1], { width: 1500 }]);
+});
+
+it('writes and navigates once when Save is pressed twice during a slow write', async () => {
+  const services = await createTestServices();
+  const app = await renderApp('/claims/new', services);
+  await fillField('Amount', '12');
+  await addReceipts(services, 2);
+  const resumeStatements = suspendCalls(services.database.beforeStatement);
+
+  await pressButton('Save claim');
+  await pressButton('Save claim');
+  await act(resumeStatements);
+  await waitUntilAbsent('Save claim');
+
+  expect(await listClaimRows(services)).toHaveLength(1);
+  expect(listAllFileNames(services)).toHaveLength(2);
+  expect(services.playHaptic.mock.calls).toEqual([['success']]);
+  expect(app.getPathname()).toBe('/');
+});
+
+it('opens a receipt after the cache is cleared and the document directory moves', async () => {
+  const services = await createTestServices({ claims: [claim] });
+  await renderApp(`/claims/${claim.id}`, services);
+  await addReceipts(services);
+  await saveClaim();
+  screen.unmount();
+  const [{ fileName }] = await listReceiptRows(services);
+  const movedUri = `file:///moved/documents/receipts/${fileName}`;
+  const bytes = await services.fileStore.readBytes(`file:///app/documents/receipts/${fileName}`);
+  const fileStore = createMemoryFileStore(new Map([[movedUri, bytes]]), 'file:///moved');
+
+  await renderApp(`/claims/${claim.id}`, { ...services, fileStore });
+  await pressButton('View receipt 1');
+
+  expect(await screen.findByLabelText('Photo of receipt 1')).toHaveProp('source', [
+    { uri: movedUri },
+  ]);
+});
+
+describe('the viewer', () => {
+  it('shares the receipt on screen', async () => {
+    const services = await openClaim();
+    await pressButton('View receipt 2');
+
+    await pressButton('Share');
+    await screen.findByRole('button', { name: 'Share', busy: false });
+
+    expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+      `file:///app/documents/receipts/${fileNames[1]}`,
+      'image/jpeg',
+    );
+  });
+
+  it('gives the retention date before a submitted receipt is deleted', async () => {
+    await openClaim();
+    await pressButton('View receipt 1');
+
+    await pressButton('Delete receipt');
+
+    expect(await screen.findByText(/until 8 Jan 2029/)).toBeOnTheScreen();
+  });
+
+  it('closes and deletes the file when the only, unsaved receipt is deleted', async () => {
+    const services = await createTestServices();
+    await renderApp('/claims/new', services);
+    await addReceipts(services);
+
+    await deleteInViewer(1);
+
+    expect(await screen.findByText('0 of 10')).toBeOnTheScreen();
+    expect(listAllFileNames(services)).toEqual([]);
+  });
+
+  it('says that an image is missing', async () => {
+    const seed = { claims: [claim], receipts, missingFileNames: [fileNames[0]] };
+    await renderApp(`/claims/${claim.id}`, await createTestServices(seed));
+
+    await pressButton('View receipt 1');
+
+    expect(await screen.findByText('This image is missing')).toBeOnTheScreen();
+  });
+});
