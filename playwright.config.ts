@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 0 },
   ],
   webServer: runningPreviewUrl
     ? undefined
