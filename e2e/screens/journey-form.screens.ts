@@ -1,25 +1,20 @@
 import { MAXIMUM_SEED, MIXED_SEED, TYPICAL_SEED } from './mileage-seeds';
 import { openApp, test } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen } from '../support/capture';
 import { fillField, getButton, openPicker, pressButton } from '../support/controls';
 
-const STATES = {
-  'first-use': { path: '/journeys/new' },
-  suggestions: { path: '/journeys/new', seed: TYPICAL_SEED },
-  'long-suggestions': { path: '/journeys/new', seed: MAXIMUM_SEED },
-  edit: { path: '/journeys/paid', seed: MIXED_SEED },
-  missing: { path: '/journeys/deleted' },
-  loading: { path: '/journeys/new', query: { stall: 'from "vehicles" order by' } },
-  error: { path: '/journeys/new', query: { fail: 'from "vehicles" order by' } },
-};
+const NEW_JOURNEY_PATH = '/journeys/new';
+const VEHICLES_SQL = 'from "vehicles" order by';
 
-for (const [stateName, { path, ...options }] of Object.entries(STATES)) {
-  test(stateName, async ({ page }) => {
-    await openApp(page, path, options);
-
-    await captureScreen(page, `journey-form-${stateName}`);
-  });
-}
+captureRoutes([
+  ['journey-form-first-use', NEW_JOURNEY_PATH, {}, 'Route'],
+  ['journey-form-suggestions', NEW_JOURNEY_PATH, { seed: TYPICAL_SEED }, 'Route'],
+  ['journey-form-long-suggestions', NEW_JOURNEY_PATH, { seed: MAXIMUM_SEED }, 'Route'],
+  ['journey-form-edit', '/journeys/paid', { seed: MIXED_SEED }, 'Route'],
+  ['journey-form-missing', '/journeys/deleted', {}, 'Go back'],
+  ['journey-form-loading', NEW_JOURNEY_PATH, { query: { stall: VEHICLES_SQL } }, 'New journey'],
+  ['journey-form-error', NEW_JOURNEY_PATH, { query: { fail: VEHICLES_SQL } }, 'Retry'],
+]);
 
 test('known route with a return', async ({ page }) => {
   await openApp(page, '/journeys/new', { seed: TYPICAL_SEED });

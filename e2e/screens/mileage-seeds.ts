@@ -7,7 +7,7 @@ const { events, vehicles, journeys } = buildSampleSeed(TODAY);
 
 export const TYPICAL_SEED: Seed = { events, vehicles, journeys };
 
-/** Relief on a car above the threshold and on a motorcycle, and a taxable excess on a bicycle. */
+/** Relief on a car above the threshold, and a taxable excess on the other vehicle kinds. */
 export const MIXED_SEED: Seed = {
   vehicles: [
     buildVehicle({ id: 'car' }),

@@ -1,34 +1,36 @@
 import { MAXIMUM_SEED, MIXED_SEED, TYPICAL_SEED } from './mileage-seeds';
 import { openApp, test } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen } from '../support/capture';
 import { fillField, getButton, getVisibleText, openPicker, pressButton } from '../support/controls';
 import { swipeRow } from '../support/swipe';
 
 const JOURNEYS_SQL = 'from "journeys" inner join';
 
-const STATES = {
-  typical: { seed: TYPICAL_SEED },
-  empty: {},
-  mixed: { seed: MIXED_SEED },
-  maximum: { seed: MAXIMUM_SEED },
-  'later-year': { now: '2027-06-01T12:00:00Z' },
-  loading: { query: { stall: JOURNEYS_SQL } },
-  error: { query: { fail: JOURNEYS_SQL } },
-};
+const BREAKDOWN_PATH = '/mileage/breakdown';
 
-for (const [stateName, options] of Object.entries(STATES)) {
-  test(`tab: ${stateName}`, async ({ page }) => {
-    await openApp(page, '/mileage', options);
+captureRoutes([
+  ['mileage-typical', '/mileage', { seed: TYPICAL_SEED }, 'January 2027'],
+  ['mileage-empty', '/mileage', {}, 'No journeys logged'],
+  ['mileage-mixed', '/mileage', { seed: MIXED_SEED }, 'January 2027'],
+  ['mileage-maximum', '/mileage', { seed: MAXIMUM_SEED }, 'January 2027'],
+  ['mileage-later-year', '/mileage', { now: '2027-06-01T12:00:00Z' }, /^Using HMRC’s/],
+  ['mileage-loading', '/mileage', { query: { stall: JOURNEYS_SQL } }, '2026-27'],
+  ['mileage-error', '/mileage', { query: { fail: JOURNEYS_SQL } }, 'Retry'],
+  ['mileage-breakdown-typical', BREAKDOWN_PATH, { seed: TYPICAL_SEED }, 'Approved amount'],
+  ['mileage-breakdown-empty', BREAKDOWN_PATH, {}, 'Claiming from HMRC'],
+  ['mileage-breakdown-mixed', BREAKDOWN_PATH, { seed: MIXED_SEED }, 'Approved amount'],
+  ['mileage-breakdown-maximum', BREAKDOWN_PATH, { seed: MAXIMUM_SEED }, 'Approved amount'],
+  ['mileage-breakdown-loading', BREAKDOWN_PATH, { query: { stall: JOURNEYS_SQL } }, /breakdown/],
+  ['mileage-breakdown-error', BREAKDOWN_PATH, { query: { fail: JOURNEYS_SQL } }, 'Retry'],
+]);
 
-    await captureScreen(page, `mileage-${stateName}`);
-  });
+test('event journeys', async ({ page }) => {
+  await openApp(page, '/events/event', { seed: MAXIMUM_SEED });
 
-  test(`breakdown: ${stateName}`, async ({ page }) => {
-    await openApp(page, '/mileage/breakdown', options);
+  await getButton(page, /^Defence School/).scrollIntoViewIfNeeded();
 
-    await captureScreen(page, `mileage-breakdown-${stateName}`);
-  });
-}
+  await captureScreen(page, 'mileage-event-journeys');
+});
 
 test('tab: tax year sheet', async ({ page }) => {
   await openApp(page, '/mileage', { seed: TYPICAL_SEED });

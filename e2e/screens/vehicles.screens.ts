@@ -1,23 +1,17 @@
 import { MAXIMUM_SEED, MIXED_SEED } from './mileage-seeds';
 import { openApp, test } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen } from '../support/capture';
 import { pickOption, pressButton } from '../support/controls';
 
-const STATES = {
-  list: { seed: MIXED_SEED },
-  maximum: { seed: MAXIMUM_SEED },
-  empty: {},
-  loading: { query: { stall: 'from "vehicles" order by' } },
-  error: { query: { fail: 'from "vehicles" order by' } },
-};
+const VEHICLES_SQL = 'from "vehicles" order by';
 
-for (const [stateName, options] of Object.entries(STATES)) {
-  test(stateName, async ({ page }) => {
-    await openApp(page, '/vehicles', options);
-
-    await captureScreen(page, `vehicles-${stateName}`);
-  });
-}
+captureRoutes([
+  ['vehicles-list', '/vehicles', { seed: MIXED_SEED }, 'Add vehicle'],
+  ['vehicles-maximum', '/vehicles', { seed: MAXIMUM_SEED }, 'Add vehicle'],
+  ['vehicles-empty', '/vehicles', {}, 'Add vehicle'],
+  ['vehicles-loading', '/vehicles', { query: { stall: VEHICLES_SQL } }, 'Vehicles'],
+  ['vehicles-error', '/vehicles', { query: { fail: VEHICLES_SQL } }, 'Retry'],
+]);
 
 test('form validation', async ({ page }) => {
   await openApp(page, '/vehicles/new');
