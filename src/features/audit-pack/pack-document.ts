@@ -49,7 +49,7 @@ function renderJourneys({ journeys }: AuditPack): Html {
 export function renderPackDocument(
   pack: AuditPack,
   preparedDate: CalendarDate,
-  receiptPages: HtmlContent = null,
+  receiptPages?: HtmlContent,
 ): string {
   const { event, subsistencePenceByDate } = pack;
   const allowance = calculateAllowance({ event, subsistencePenceByDate, today: preparedDate });

@@ -1,10 +1,10 @@
 /** Markup in which all text is already escaped. */
 export type Html = { readonly markup: string };
 
-/** `null` and `false` render nothing. */
-export type HtmlContent = Html | HtmlContent[] | string | number | null | false;
+/** `null`, `undefined` and `false` render nothing. */
+export type HtmlContent = Html | HtmlContent[] | string | number | null | undefined | false;
 
-function toMarkup(content: HtmlContent | undefined): string {
+function toMarkup(content: HtmlContent): string {
   if (content === undefined || content === null || content === false) {
     return '';
   }

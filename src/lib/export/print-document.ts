@@ -77,7 +77,7 @@ export function renderDocument({
   subtitle,
   preparedDate,
   body,
-  appendix = null,
+  appendix,
 }: PrintDocument): string {
   return html`<!doctype html>
     <html lang="en-GB">

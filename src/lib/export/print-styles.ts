@@ -43,7 +43,8 @@ export const PRINT_STYLES: Html = {
     header { padding-bottom: 14px; border-bottom: 2px solid ${COLORS.accent}; font-size: 13px; }
     footer { margin-top: 20px; font-size: 10px; break-inside: avoid; }
     h1 { font-size: 26px; line-height: 1.25; letter-spacing: -0.4px; }
-    h2 { margin: 22px 0 6px; font-size: 14px; break-after: avoid; }
+    /* WebKit ignores break-after, so padding reserves space for the rows below a heading. */
+    h2 { margin: 22px 0 -70px; padding-bottom: 76px; font-size: 14px; break-inside: avoid; break-after: avoid; }
     .category { font-weight: 700; color: ${COLORS.accent}; }
     .muted { color: ${COLORS.muted}; }
     .warning { font-weight: 700; color: ${COLORS.warning}; }
@@ -53,7 +54,7 @@ export const PRINT_STYLES: Html = {
     .page > h2:first-child { margin-top: 0; }
 
     .tiles { display: flex; margin-top: 16px; }
-    .tiles div { flex: auto; padding: 10px 12px; border-radius: 8px; background: ${COLORS.tile}; }
+    .tiles div { display: grid; align-content: space-between; flex: auto; padding: 10px 12px; border-radius: 8px; background: ${COLORS.tile}; }
     .tiles div + div { margin-left: 8px; }
     .tiles dt { color: ${COLORS.muted}; }
     .tiles dd { font-size: 17px; font-weight: 700; }
@@ -66,12 +67,12 @@ export const PRINT_STYLES: Html = {
     .image-columns img { object-fit: cover; outline: 1px solid ${COLORS.divider}; }
 
     table { width: 100%; border-spacing: 0; table-layout: fixed; }
-    tr { break-inside: avoid; }
-    th, td { padding: 5px 8px 5px 0; text-align: left; vertical-align: top; }
+    /* WebKit ignores break-inside on a table row, but does not split an inline box. */
+    tr { display: inline-flex; width: 100%; vertical-align: top; }
+    th, td { min-width: 0; padding: 4px 8px 4px 0; }
     th:last-child, td:last-child { padding-right: 0; }
     th { border-bottom: 1px solid ${COLORS.text}; font-size: 10px; color: ${COLORS.muted}; }
     td { border-bottom: 1px solid ${COLORS.divider}; }
-    .numeric { text-align: right; }
     .totals { font-weight: 700; break-before: avoid; }
     .totals td { border-bottom: 0; }
   </style>`,

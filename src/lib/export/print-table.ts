@@ -10,14 +10,14 @@ export type PrintColumn<Row> = {
   renderTotal?: (rows: readonly Row[]) => HtmlContent;
 };
 
-function getClassName<Row>(column: PrintColumn<Row>): string {
-  return column.isNumeric ? 'numeric' : '';
+function getCellStyle<Row>({ widthPercent, isNumeric }: PrintColumn<Row>): string {
+  const flex = widthPercent === undefined ? '1' : `0 0 ${widthPercent}%`;
+
+  return `flex: ${flex}; text-align: ${isNumeric ? 'right' : 'left'}`;
 }
 
 function renderHeaderCell<Row>(column: PrintColumn<Row>): Html {
-  const width = column.widthPercent === undefined ? 'auto' : `${column.widthPercent}%`;
-
-  return html`<th class="${getClassName(column)}" style="width: ${width}">${column.header}</th>`;
+  return html`<th style="${getCellStyle(column)}">${column.header}</th>`;
 }
 
 function renderRow<Row>(
@@ -25,7 +25,7 @@ function renderRow<Row>(
   renderContent: (column: PrintColumn<Row>) => HtmlContent,
 ): Html {
   const cells = columns.map(
-    (column) => html`<td class="${getClassName(column)}">${renderContent(column)}</td>`,
+    (column) => html`<td style="${getCellStyle(column)}">${renderContent(column)}</td>`,
   );
 
   return html`<tr>
@@ -36,7 +36,7 @@ function renderRow<Row>(
 export function renderTable<Row>(columns: readonly PrintColumn<Row>[], rows: readonly Row[]): Html {
   const hasTotals = columns.some((column) => column.renderTotal);
   const bodyRows = rows.map((row) => renderRow(columns, (column) => column.renderCell(row)));
-  const totalsRow = renderRow(columns, (column) => column.renderTotal?.(rows) ?? null);
+  const totalsRow = renderRow(columns, (column) => column.renderTotal?.(rows));
 
   // The totals are a second tbody, because a tfoot would be repeated on every page.
   return html`

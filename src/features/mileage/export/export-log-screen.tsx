@@ -15,6 +15,7 @@ import { Screen, ScreenScrollView, useBottomPadding } from '@/components/ui/scre
 import { SectionList } from '@/components/ui/section-list';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { formatDocumentPeriod } from '@/lib/export/print-document';
+import { useToday } from '@/lib/today';
 
 import { useMileageLog } from './hooks';
 import { createLogCsv, createLogPdf, createLogText } from './log-files';
@@ -22,8 +23,7 @@ import { LogOverview } from './log-overview';
 import { MissingPostcodeRow } from './missing-postcode-row';
 import type { MileageLog } from './queries';
 import { hasMissingPostcode } from '../postcode';
-import { useSelectedTaxYear } from '../selected-tax-year';
-import { getTaxYearRange, parseTaxYear, type TaxYear } from '../tax-year';
+import { getTaxYear, getTaxYearRange, parseTaxYear, type TaxYear } from '../tax-year';
 
 const SHARE_OPTIONS: ShareOption<MileageLog>[] = [
   {
@@ -84,9 +84,9 @@ function LogPreview({ log }: { log: MileageLog }): ReactElement {
 
 export function ExportLogScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ taxYear?: string }>();
-  const selectedTaxYear = useSelectedTaxYear();
-  const taxYear = parseTaxYear(parameters.taxYear) ?? selectedTaxYear;
-  const title = `Export log for ${taxYear}`;
+  const today = useToday();
+  const taxYear = parseTaxYear(parameters.taxYear) ?? getTaxYear(today);
+  const title = `Export ${taxYear}`;
 
   return (
     <RecordLoader

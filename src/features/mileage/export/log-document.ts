@@ -1,5 +1,5 @@
+import { groupByMonth } from '@/components/month-sections';
 import type { CalendarDate } from '@/lib/calendar-date';
-import { formatMonth } from '@/lib/date-format';
 import { type Html, html } from '@/lib/export/html';
 import {
   renderDocument,
@@ -15,12 +15,10 @@ import type { JourneyWithVehicle } from '../queries';
 
 /** WebKit does not repeat a table's head on each page, so each month has its own table. */
 function renderMonths(journeys: readonly JourneyWithVehicle[]): Html[] {
-  const months = new Set(journeys.map((journey) => journey.date.slice(0, 7)));
-
-  return [...months].map(
-    (month) => html`
-      <h2>${formatMonth(`${month}-01`)}</h2>
-      ${renderJourneyTable(journeys.filter((journey) => journey.date.startsWith(month)))}
+  return groupByMonth(journeys).map(
+    ({ header, rows }) => html`
+      <h2>${header?.title}</h2>
+      ${renderJourneyTable(rows)}
     `,
   );
 }
