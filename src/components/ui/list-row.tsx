@@ -12,6 +12,8 @@ export type ListRowProps = Omit<PressableProps, 'children' | 'className' | 'styl
   title: string;
   /** A string, or nested Text elements. */
   subtitle?: ReactNode;
+  /** Truncates the subtitle after this many lines. */
+  subtitleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -20,6 +22,7 @@ export type ListRowProps = Omit<PressableProps, 'children' | 'className' | 'styl
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   leading,
   trailing,
   hasChevron = false,
@@ -33,7 +36,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text size="secondary" color="text-muted">
+          <Text size="secondary" color="text-muted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

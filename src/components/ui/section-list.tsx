@@ -6,6 +6,9 @@ import { RowGroupCell } from './card';
 import { GUTTER } from './screen';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
 
+/** FlashList mounts this much beyond the screen before its first paint. */
+const DRAW_DISTANCE = 125;
+
 export type ListSection<Row> = { key: string; header?: SectionHeaderProps; rows: readonly Row[] };
 
 type ListItem<Row> =
@@ -93,6 +96,7 @@ export function SectionList<Row>({
       data={items}
       initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}

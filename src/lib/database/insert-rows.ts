@@ -16,14 +16,20 @@ export async function insertRows<Table extends SQLiteTable>(
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
   const columnNames = columns.map(([, column]) => sql.identifier(column.name));
-  const columnValues = columns.map(([propertyName]) => sql`value ->> ${propertyName}`);
+  const columnValues = columns.map((_, index) => sql.raw(`fields ->> ${index}`));
 
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
-    const batchJson = JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT));
+    const batch = rows
+      .slice(offset, offset + ROWS_PER_STATEMENT)
+      .map((row: Record<string, unknown>) => columns.map(([propertyName]) => row[propertyName]));
 
+    // `materialized` makes SQLite parse each row once instead of once per column.
     await runner.run(
       sql`insert into ${table} (${sql.join(columnNames, sql`, `)})
-          select ${sql.join(columnValues, sql`, `)} from json_each(${batchJson})`,
+          with batch as materialized (
+            select jsonb(value) as fields from json_each(${JSON.stringify(batch)})
+          )
+          select ${sql.join(columnValues, sql`, `)} from batch`,
     );
   }
 }
