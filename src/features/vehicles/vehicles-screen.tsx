@@ -19,11 +19,13 @@ import type { VehicleWithJourneyCount } from './queries';
 import { VEHICLE_ICONS } from './vehicle-icons';
 import { VEHICLE_KIND_LABELS } from './vehicle-kinds';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function VehicleRow({ vehicle }: { vehicle: VehicleWithJourneyCount }): ReactElement {
   const details = [
     vehicle.registration ?? VEHICLE_KIND_LABELS[vehicle.kind],
     vehicle.fuelType && FUEL_TYPE_LABELS[vehicle.fuelType],
-    formatCount(vehicle.journeyCount, 'journey'),
+    formatCount(vehicle.journeyCount, 'journey').replace(' ', NO_BREAK_SPACE),
   ];
 
   return (
