@@ -37,7 +37,8 @@ function getAccessibleName(journey: JourneyWithVehicle, dateText: string): strin
 export const JourneyRow = memo(function JourneyRow({ journey }: JourneyRowProps): ReactElement {
   const advanceStatus = useAdvanceJourneyStatus();
   const dateText = formatRelativeDate(journey.date, useToday());
-  const detail = hasMissingPostcode(journey) ? (
+  const isPostcodeMissing = hasMissingPostcode(journey);
+  const detail = isPostcodeMissing ? (
     <Text size="secondary" weight="medium" color="warning">
       {MISSING_POSTCODE_TEXT}
     </Text>
@@ -56,6 +57,7 @@ export const JourneyRow = memo(function JourneyRow({ journey }: JourneyRowProps)
           {dateText} · {detail}
         </>
       }
+      subtitleLineCount={isPostcodeMissing ? undefined : 2}
       leading={<IconTile icon={VEHICLE_ICONS[journey.vehicle.kind]} tone="accent" />}
       trailing={
         <View className="items-end gap-0.5">
