@@ -32,7 +32,7 @@ test('sets up AI reading from the Settings switch', async ({ page }) => {
 });
 
 test('sends a resized image without EXIF data in a trial', async ({ page, baseURL }) => {
-  const endpoint = baseURL.replace('http:', 'https:');
+  const endpoint = `https://127.0.0.1:${new URL(baseURL).port}`;
   const readerSettings = [buildReaderSettings({ endpoint })];
   const json = buildCompletion('{"total": 18.4, "currency": "GBP"}');
   await page.route(`${endpoint}/chat/completions`, (route) => route.fulfill({ json }));

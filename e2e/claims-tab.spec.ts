@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addCalendarDays } from '@/lib/calendar-date';
-import { buildClaim } from '@dev/seed/factories';
+import { buildClaim, buildEvent } from '@dev/seed/factories';
 import { TODAY } from '@test/fixed-clock';
 
 import { openApp, test } from './support/app';
@@ -41,6 +41,19 @@ test('restores a swiped claim with Undo after it has left the filter', async ({ 
   await pressButton(page, 'Undo');
 
   await expect(getButton(page, /^Lunch.*Draft$/)).toBeVisible();
+});
+
+test('swipes each draft on event detail as the rows move between sections', async ({ page }) => {
+  const claims = ['Lunch', 'Dinner'].map((description) =>
+    buildClaim({ eventId: 'event', description }),
+  );
+  await openApp(page, '/events/event', { seed: { events: [buildEvent({ id: 'event' })], claims } });
+
+  await swipeRow(getButton(page, /^Dinner/));
+  await getVisibleText(page, 'Submitted · £12.00').waitFor();
+  await swipeRow(getButton(page, /^Lunch/));
+
+  await expect(getVisibleText(page, 'Submitted · £24.00')).toBeVisible();
 });
 
 test('keeps the status after a short drag', async ({ page }) => {

@@ -10,6 +10,7 @@ function buildListItem(overrides) {
 it.each([
   ['all', {}, 'Today · Ex Pine Marten'],
   ['all', { eventName: null }, 'Today'],
+  ['all', { eventName: 'Exercise Joint Viking phase 2' }, 'Today · Exercise Joint Viking ph…'],
   ['event', {}, 'Today · 1 receipt'],
   ['event', { receiptCount: 0 }, 'Today'],
   ['event', { date: '2026-12-04' }, '4 Dec 2026 · Submit by 4 Mar'],

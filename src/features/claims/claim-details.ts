@@ -8,12 +8,21 @@ import { type DeadlineState, formatRemainingDays, getDeadlineState } from './sub
 /** On event detail, a draft shows its deadline once this few days remain. */
 const DEADLINE_HINT_DAY_COUNT = 60;
 
+/** A row's subtitle wraps, and a 60-character name would take six lines on a narrow phone. */
+const MAX_DISPLAYED_NAME_LENGTH = 24;
+
 /** `all` is for a list that mixes events and statuses, and `event` for one event's sections. */
 export type ClaimRowVariant = 'all' | 'event';
 
 type ClaimWarning = { text: string; color: 'warning' | 'danger' };
 
 type ClaimDetails = { summary: string; warnings: ClaimWarning[] };
+
+function truncateEventName(eventName: string): string {
+  const prefix = Array.from(eventName).slice(0, MAX_DISPLAYED_NAME_LENGTH).join('');
+
+  return prefix === eventName ? eventName : `${prefix.trimEnd()}…`;
+}
 
 function listWarnings(receiptCount: number, deadlineState: DeadlineState | null): ClaimWarning[] {
   const warnings: ClaimWarning[] = [];
@@ -54,7 +63,7 @@ export function getClaimDetails(
   const summaryParts = [formatRelativeDate(date, today)];
 
   if (variant === 'all' && eventName !== null) {
-    summaryParts.push(eventName);
+    summaryParts.push(truncateEventName(eventName));
   }
   if (variant === 'event' && warnings.length === 0) {
     summaryParts.push(getHint(receiptCount, deadlineState, today));

@@ -18,14 +18,13 @@ type ClaimRowProps = { claim: ClaimListItem; variant: ClaimRowVariant };
 
 function ClaimSubtitle({ claim, variant }: ClaimRowProps): ReactElement {
   const { summary, warnings } = getClaimDetails(claim, variant, useToday());
-  const isEventNameShown = variant === 'all' && claim.eventName !== null;
 
   return (
     <>
       {summary}
       {warnings.map(({ text, color }, index) => (
         <Fragment key={text}>
-          {index === 0 && !isEventNameShown ? ' · ' : '\n'}
+          {index === 0 && variant === 'event' ? ' · ' : '\n'}
           <Text size="secondary" weight="medium" color={color}>
             {text}
           </Text>

@@ -159,6 +159,15 @@ describe('timeout', () => {
     await connectionClosed;
   });
 
+  it('gives up after 20 seconds when fetch ignores the abort signal', async () => {
+    jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
+    const rejection = readImage().catch((error) => error);
+
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(await rejection).toMatchObject({ reason: 'timeout' });
+  });
+
   it('does not extend the 20 seconds when part of the body arrives', async () => {
     const reading = readImage();
     const response = await server.waitForRequest();
