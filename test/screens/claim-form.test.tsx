@@ -47,6 +47,14 @@ describe('a new claim', () => {
     expect(screen.getAllByText('Estimate')).toHaveLength(2);
   });
 
+  it('shows the event’s balance under the amount when it is less than the day’s', async () => {
+    const claims = [buildClaim({ eventId: event.id, date: '2027-01-05', amountPence: 53000 })];
+
+    await renderApp('/claims/new', await createTestServices({ events: [event], claims }));
+
+    expect(await screen.findByText('£10.00 left for this event')).toBeOnTheScreen();
+  });
+
   it('warns before a save that passes the limit', async () => {
     await renderApp('/claims/new', await createTestServices({ events: [event] }));
 
@@ -150,7 +158,7 @@ describe('a submitted claim', () => {
 
     await pressButton('Delete claim');
 
-    expect(await screen.findByText(/its 1 receipt .* until 2 Jan 2029/)).toBeOnTheScreen();
+    expect(await screen.findByText(/and 1 receipt .* until 2 Jan 2029/)).toBeOnTheScreen();
   });
 
   it('is deleted with its files', async () => {

@@ -24,12 +24,20 @@ export const NO_RECEIPT_EDITS: ReceiptEdits = {
   claimSubmittedAt: null,
 };
 
-/** Keyed by form id, and outside the form because the viewer is a separate screen. */
-const useEditsStore = create<Record<string, ReceiptEdits | undefined>>(() => ({}));
+type StoredEdits = ReceiptEdits & { isClosed?: boolean };
 
-/** After this call, getReceiptEdits returns null and work in progress for the form is dropped. */
+/** Keyed by form id, and outside the form because the viewer is a separate screen. */
+const useEditsStore = create<Record<string, StoredEdits | undefined>>(() => ({}));
+
+/** Refuses further edits. The receipts stay on screen for the form's exit animation. */
 export function closeReceiptEdits(formId: string): void {
-  useEditsStore.setState(({ [formId]: _closedEdits, ...otherEdits }) => otherEdits, true);
+  useEditsStore.setState(({ [formId]: edits }) => ({
+    [formId]: edits && { ...edits, isClosed: true },
+  }));
+}
+
+function deleteReceiptEdits(formId: string): void {
+  useEditsStore.setState(({ [formId]: _deletedEdits, ...otherEdits }) => otherEdits, true);
 }
 
 /** Holds the edits while the calling form is mounted, and returns that form's id. */
@@ -38,7 +46,7 @@ export function useReceiptFormId(initialEdits: ReceiptEdits): string {
 
   useLayoutEffect(() => {
     useEditsStore.setState({ [formId]: initialEdits });
-    return () => closeReceiptEdits(formId);
+    return () => deleteReceiptEdits(formId);
   }, [formId, initialEdits]);
 
   return formId;
@@ -47,8 +55,11 @@ export function useReceiptFormId(initialEdits: ReceiptEdits): string {
 /** `added` carries the latest readings. Returns null when the form has closed. */
 export function getReceiptEdits(formId: string): ReceiptEdits | null {
   const edits = useEditsStore.getState()[formId];
+  if (edits === undefined || edits.isClosed) {
+    return null;
+  }
 
-  return edits ? { ...edits, added: applyReadings(edits.added, useReadingStore.getState()) } : null;
+  return { ...edits, added: applyReadings(edits.added, useReadingStore.getState()) };
 }
 
 /** The receipts that the form shows, with the latest readings. */

@@ -46,7 +46,7 @@ function ReaderSetupNotice(): ReactElement | null {
       tone="info"
       icon={ScanText}
       title="AI reading needs a key"
-      message="Finish setting it up to have totals read for you."
+      message="Add one to have totals suggested."
       onPress={() => router.navigate('/ai-reading')}
     />
   );

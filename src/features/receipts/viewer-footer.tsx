@@ -11,7 +11,7 @@ import { ScreenFooter } from '@/components/ui/screen';
 import { useReaderStatus } from '@/features/receipt-reading/hooks';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 
-import { useShareReceipt } from './hooks';
+import { useReceiptImage, useShareReceipt } from './hooks';
 import { ReadingRow } from './reading-row';
 
 type ViewerFooterProps = {
@@ -28,11 +28,12 @@ export function ViewerFooter({
   onSelectIndex,
 }: ViewerFooterProps): ReactElement {
   const isReaderReady = useReaderStatus().data === 'ready';
+  const hasImage = !useReceiptImage(receipt.fileName).isUnavailable;
   const { shareReceipt, isSharing } = useShareReceipt();
 
   return (
     <ScreenFooter>
-      {(isReaderReady || receipt.aiState !== 'none') && (
+      {hasImage && (isReaderReady || receipt.aiState !== 'none') && (
         <RowGroup>
           <ReadingRow receipt={receipt} hasReadButton={isReaderReady} />
         </RowGroup>
@@ -47,14 +48,16 @@ export function ViewerFooter({
             />
           )}
         </View>
-        <Button
-          label="Share"
-          icon={Share}
-          size="medium"
-          isBusy={isSharing}
-          className="min-w-36"
-          onPress={() => shareReceipt(receipt.fileName)}
-        />
+        {hasImage && (
+          <Button
+            label="Share"
+            icon={Share}
+            size="medium"
+            isBusy={isSharing}
+            className="min-w-36"
+            onPress={() => shareReceipt(receipt.fileName)}
+          />
+        )}
         <View className="w-11">
           {index < receiptCount - 1 && (
             <IconButton

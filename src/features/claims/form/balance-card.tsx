@@ -8,6 +8,7 @@ import type { LimitLevel } from '@/features/events/claim-limit';
 import { EstimateBadge } from '@/features/rates/rate-badge';
 import { formatBalance, formatPence, formatRemaining } from '@/lib/money';
 
+import { findLowestAllowance } from './projection';
 import { useProjection } from './projection-context';
 
 const LEVEL_COLORS: Record<LimitLevel, TextColor> = {
@@ -49,11 +50,11 @@ export function BalanceCard(): ReactElement | null {
   );
 }
 
-/** Repeats the day's balance under the amount, because the keyboard covers BalanceCard. */
+/** Repeats the allowance balance under the amount, because the keyboard covers BalanceCard. */
 export function BalanceHint(): ReactElement | null {
   const projection = useProjection();
-  const balance = projection?.balances[0];
-  if (!balance || projection.expense.category !== 'subsistence') {
+  const balance = projection && findLowestAllowance(projection.balances);
+  if (!balance) {
     return null;
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { DateRow } from '@/components/form/date-row';
 import type { FormField } from '@/components/form/field';
@@ -30,7 +30,10 @@ function CategoryRow({ field }: { field: FormField<ClaimCategory> }): ReactEleme
 
 type ClaimFieldsProps = { form: SchemaForm<ClaimValues>; savedClaim: ClaimRecord | null };
 
-export function ClaimFields({ form, savedClaim }: ClaimFieldsProps): ReactElement {
+export const ClaimFields = memo(function ClaimFields({
+  form,
+  savedClaim,
+}: ClaimFieldsProps): ReactElement {
   return (
     <RowGroup>
       <form.Field name="eventId">{(field) => <EventPickerRow field={field} />}</form.Field>
@@ -44,4 +47,4 @@ export function ClaimFields({ form, savedClaim }: ClaimFieldsProps): ReactElemen
       <StatusRow form={form} savedClaim={savedClaim} />
     </RowGroup>
   );
-}
+});

@@ -23,7 +23,7 @@ export function DeleteClaimButton({
   const receiptCount = useFormReceipts(formId).length;
   const retentionNotice = getRetentionNotice(claim.submittedAt, useToday());
 
-  const receiptsText = receiptCount > 0 ? ` and its ${formatCount(receiptCount, 'receipt')}` : '';
+  const receiptsText = receiptCount > 0 ? ` and ${formatCount(receiptCount, 'receipt')}` : '';
   const lossText = `This ${formatPence(claim.amountPence)} claim${receiptsText} will be deleted for good.`;
 
   return (

@@ -5,6 +5,8 @@ import type { CalendarDate } from '@/lib/calendar-date';
 import type { ClaimRecord } from '@/lib/database/schema/claims';
 import { formatDate } from '@/lib/date-format';
 
+const LIMIT_SCOPE = 'of the limit';
+
 export type Expense = Pick<ClaimRecord, 'eventId' | 'date' | 'category' | 'amountPence'>;
 
 export type Balance = {
@@ -69,11 +71,18 @@ export function listBalances(
 
   if (event.claimLimitPence !== null) {
     balances.push({
-      scope: 'of the limit',
+      scope: LIMIT_SCOPE,
       balancePence: event.claimLimitPence - totalPence,
       level: getLimitLevel(totalPence, event.claimLimitPence),
     });
   }
 
   return balances;
+}
+
+/** The day's balance, or the event's when that is lower. Undefined unless the claim is subsistence. */
+export function findLowestAllowance(balances: Balance[]): Balance | undefined {
+  const allowances = balances.filter((balance) => balance.scope !== LIMIT_SCOPE);
+
+  return allowances.sort((first, second) => first.balancePence - second.balancePence)[0];
 }
