@@ -4,6 +4,10 @@ export function readManifest(archive: Uint8Array) {
   return JSON.parse(strFromU8(unzipSync(archive)['backup.json']));
 }
 
+export function readArchiveText(archive: Uint8Array) {
+  return Buffer.concat(Object.values(unzipSync(archive))).toString();
+}
+
 /** Returns a copy of `archive` after `edit` has changed its path-to-bytes record. */
 export function editEntries(archive: Uint8Array, edit: (files) => unknown) {
   const files = unzipSync(archive);

@@ -4,7 +4,7 @@ import { exportBackup } from '@/features/backup/export-backup';
 import { openBackup } from '@/features/backup/open-backup';
 import { restoreBackup } from '@/features/backup/restore-backup';
 import { installBuiltInRates } from '@/features/rates/built-in-rates';
-import { getReceiptUri } from '@/lib/receipt-uri';
+import { getReceiptsDirectoryUri, getReceiptUri } from '@/lib/receipt-uri';
 import {
   buildClaim,
   buildEvent,
@@ -94,6 +94,10 @@ export function readStoredState(services) {
   });
 
   return { ...rows, receipts };
+}
+
+export function listReceiptFiles({ fileStore }) {
+  return fileStore.listFileNames(getReceiptsDirectoryUri(fileStore));
 }
 
 export function listCacheFiles({ fileStore }) {

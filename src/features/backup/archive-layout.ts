@@ -1,4 +1,5 @@
 import type { ArchiveEntry } from '@/lib/services/file-types';
+import { sumBy } from '@/lib/sum-by';
 import { UserError } from '@/lib/user-error';
 
 import { createDamagedBackupError, createUnrecognisedFileError } from './backup-errors';
@@ -62,7 +63,7 @@ export function getArchiveLayout(entries: ArchiveEntry[]): ArchiveLayout {
     size: {
       fileCount: files.length,
       // Android extracts the metadata entries too.
-      unpackedBytes: entries.reduce((total, entry) => total + entry.unpackedBytes, 0),
+      unpackedBytes: sumBy(entries, (entry) => entry.unpackedBytes),
       manifestBytes: manifestEntry.unpackedBytes,
     },
   };

@@ -29,7 +29,7 @@ export function BackupReminder(): ReactElement | null {
             Time for a backup
           </Text>
           <Text size="secondary" color="info">
-            You haven’t exported one in the last 30 days.
+            None exported in the last 30 days.
           </Text>
         </View>
       </Touchable>

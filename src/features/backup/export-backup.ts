@@ -1,8 +1,10 @@
 import { getLocalDate } from '@/lib/calendar-date';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
+import { createExportFile, type ExportFile } from '@/lib/export/export-file';
 import { getReceiptUri } from '@/lib/receipt-uri';
 import type { FileStore } from '@/lib/services/file-types';
 import type { Services } from '@/lib/services/types';
+import { sumBy } from '@/lib/sum-by';
 import { getTemporaryUri } from '@/lib/temporary-files';
 
 import { checkBackupLimits, checkFreeSpace } from './backup-limits';
@@ -39,7 +41,7 @@ async function stageFiles(fileStore: FileStore, manifest: Manifest): Promise<voi
   const { images } = manifest;
   const encodedManifest = encodeManifest(manifest);
   const manifestBytes = encodedManifest.length;
-  const unpackedBytes = images.reduce((total, image) => total + image.sizeBytes, manifestBytes);
+  const unpackedBytes = manifestBytes + sumBy(images, (image) => image.sizeBytes);
 
   checkBackupLimits({ fileCount: images.length + 1, unpackedBytes, manifestBytes });
   // The staged copies and the archive exist together.
@@ -55,29 +57,42 @@ async function stageFiles(fileStore: FileStore, manifest: Manifest): Promise<voi
   }
 }
 
+async function writeArchive(
+  services: Services,
+  manifest: Manifest,
+  reportStage: ReportStage,
+): Promise<ExportFile> {
+  const { fileStore, archiver } = services;
+
+  try {
+    reportStage('copyingImages');
+    await stageFiles(fileStore, manifest);
+
+    reportStage('compressing');
+    return await createExportFile(services, {
+      title: `Daysack backup ${getLocalDate(manifest.exportedAt)}`,
+      extension: 'zip',
+      writeFile: (uri) => archiver.zipDirectory(getStagingUri(fileStore), uri),
+    });
+  } finally {
+    await fileStore.deleteDirectory(getStagingUri(fileStore));
+  }
+}
+
 /** Writes the archive and opens the share sheet. No image passes through JavaScript memory. */
 export async function exportBackup(
-  { database, fileStore, archiver, shareSheet, flagStore, clock }: Services,
+  services: Services,
   reportStage: ReportStage,
 ): Promise<ExportResult> {
+  const { database, fileStore, shareSheet, flagStore, clock } = services;
   const exportedAt = clock.getNow().toISOString();
-  const archiveUri = getTemporaryUri(fileStore, `daysack-backup-${getLocalDate(exportedAt)}.zip`);
 
   reportStage('readingRecords');
   const tables = await readTables(database);
   const images = await listImages(fileStore, tables.receipts);
+  const archive = await writeArchive(services, { exportedAt, tables, images }, reportStage);
 
-  try {
-    reportStage('copyingImages');
-    await stageFiles(fileStore, { exportedAt, tables, images });
-
-    reportStage('compressing');
-    await archiver.zipDirectory(getStagingUri(fileStore), archiveUri);
-  } finally {
-    await fileStore.deleteDirectory(getStagingUri(fileStore));
-  }
-
-  await shareSheet.shareFile(archiveUri, 'application/zip');
+  await shareSheet.shareFile(archive.uri, archive.mimeType);
   flagStore.setFlag('backupExportedAt', exportedAt);
 
   return { missingImageCount: tables.receipts.length - images.length };

@@ -47,7 +47,8 @@ async function extractBackup({ fileStore, archiver }: Services, uri: string): Pr
 
   const entries = await archiver.listEntries(archiveUri).catch((cause: unknown) => {
     throw new UserError(`Cannot list entries: archiveUri=${archiveUri}`, {
-      userMessage: 'This file isn’t a complete ZIP. Copy the backup to this phone again.',
+      userMessage:
+        'This file isn’t a complete ZIP. Check that it is your backup and has finished copying.',
       cause,
     });
   });
@@ -118,7 +119,7 @@ export async function openBackup(
     const missingImageCount = tables.receipts.length - imageUrisByFileName.size;
     return { exportedAt, tables, imageUrisByFileName, missingImageCount };
   } catch (error) {
-    await discardExtractedFiles(fileStore);
+    await Promise.allSettled([fileStore.deleteFile(pickedUri), discardExtractedFiles(fileStore)]);
     throw error;
   }
 }

@@ -1,5 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
+import { failPendingReadings } from '@/features/receipts/queries';
 import type { Database, QueryRunner } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/insert-rows';
 import { readerSettings } from '@/lib/database/schema/reader-settings';
@@ -57,10 +58,7 @@ export function replaceTables(database: Database, tables: TableRows): Promise<vo
     }
 
     // A reading that was in progress at export never completes on this device.
-    await transaction
-      .update(receipts)
-      .set({ aiState: 'failed', aiFailureReason: 'interrupted' })
-      .where(eq(receipts.aiState, 'pending'));
+    await failPendingReadings(transaction);
     await transaction.update(readerSettings).set({ aiEnabled: false, aiConsentAt: null });
   });
 }

@@ -2,6 +2,8 @@ import { formatCount } from '@/lib/count-format';
 
 import type { TableRows } from './tables';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The tables whose row counts the user sees. */
 export const COUNTED_TABLES = [
   { tableName: 'events', label: 'Events', noun: 'event' },
@@ -28,7 +30,7 @@ export function countBackupRecords(tables: TableRows): RecordCounts {
 /** "3 events, 12 claims and 1 vehicle", or null when every count is 0. */
 export function formatRecordCounts(counts: RecordCounts): string | null {
   const phrases = COUNTED_TABLES.filter(({ tableName }) => counts[tableName] > 0).map(
-    ({ tableName, noun }) => formatCount(counts[tableName], noun),
+    ({ tableName, noun }) => formatCount(counts[tableName], noun).replace(' ', NO_BREAK_SPACE),
   );
   const lastPhrase = phrases.pop() ?? null;
 

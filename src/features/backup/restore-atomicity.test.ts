@@ -1,10 +1,12 @@
 import { runStartupTasks } from '@/features/app-shell/startup';
-import { getReceiptsDirectoryUri, getReceiptUri } from '@/lib/receipt-uri';
+import { getReceiptUri } from '@/lib/receipt-uri';
+import { getTemporaryUri } from '@/lib/temporary-files';
 import { buildClaim, buildReaderSettings, buildReceipt } from '@dev/seed/factories';
 import { createFflateArchiver } from '@dev/stand-ins/archiver';
 import {
   createPopulatedServices,
   exportArchive,
+  listReceiptFiles,
   readStoredState,
   stubPickedFile,
 } from '@test/backup/operations';
@@ -12,6 +14,8 @@ import { createTestDatabase } from '@test/database';
 
 import { openBackup } from './open-backup';
 import { restoreBackup } from './restore-backup';
+
+jest.useFakeTimers();
 
 const SYNCHRONOUS_MEMBERS = ['files', 'getDocumentUri', 'getCacheUri'];
 
@@ -86,6 +90,16 @@ async function killRestoreAtStep(target, killIndex: number) {
   return { ...target, database: createTestDatabase(connection) };
 }
 
+/** Start-up removes unreferenced files on a timer. */
+async function restartApp(services) {
+  await runStartupTasks(services);
+  await jest.runAllTimersAsync();
+}
+
+function listTemporaryFiles({ fileStore }) {
+  return fileStore.listFilePaths(getTemporaryUri(fileStore));
+}
+
 function splitStepIndexes() {
   const stepIndexes = [...steps.keys()];
   const committedIndex = steps.indexOf('COMMIT') + 1;
@@ -115,10 +129,9 @@ it('rejects and keeps only the old records and images when a step up to the comm
 
     const status = await failRestoreAtStep(target, stepIndex);
 
-    const directoryUri = getReceiptsDirectoryUri(target.fileStore);
     expect(status).toBe('rejected');
     expect(readStoredState(target)).toEqual(oldState);
-    expect(await target.fileStore.listFileNames(directoryUri)).toEqual(['first.jpg', 'old.jpg']);
+    expect(await listReceiptFiles(target)).toEqual(['first.jpg', 'old.jpg']);
   }
 });
 
@@ -137,9 +150,11 @@ it('restarts with the old records and images after a kill at any step up to the 
   for (const stepIndex of splitStepIndexes().uncommitted) {
     const services = await killRestoreAtStep(await createTarget(), stepIndex);
 
-    await runStartupTasks(services);
+    await restartApp(services);
 
     expect(readStoredState(services)).toEqual(oldState);
+    expect(await listReceiptFiles(services)).toHaveLength(2);
+    expect(await listTemporaryFiles(services)).toEqual([]);
   }
 });
 
@@ -147,8 +162,10 @@ it('restarts with the new records and images after a kill at any step after the 
   for (const stepIndex of splitStepIndexes().committed) {
     const services = await killRestoreAtStep(await createTarget(), stepIndex);
 
-    await runStartupTasks(services);
+    await restartApp(services);
 
     expect(readStoredState(services)).toEqual(newState);
+    expect(await listReceiptFiles(services)).toHaveLength(2);
+    expect(await listTemporaryFiles(services)).toEqual([]);
   }
 });

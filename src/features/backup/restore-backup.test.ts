@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { insertRows } from '@/lib/database/insert-rows';
 import { allowanceRates, rateTableInfo } from '@/lib/database/schema/rates';
-import { getReceiptsDirectoryUri, getReceiptUri } from '@/lib/receipt-uri';
+import { getReceiptUri } from '@/lib/receipt-uri';
 import { buildClaim, buildReaderSettings, buildReceipt } from '@dev/seed/factories';
 import { tablesArbitrary } from '@test/backup/arbitraries';
 import { editManifest } from '@test/backup/archives';
@@ -10,12 +10,14 @@ import {
   createPopulatedServices,
   exportArchive,
   listCacheFiles,
+  listReceiptFiles,
   openArchive,
   readStoredRows,
   readStoredState,
   recordReads,
   restoreArchive,
 } from '@test/backup/operations';
+import { PROPERTY_OPTIONS } from '@test/property';
 import { createTestServices } from '@test/services';
 
 function writeImage({ fileStore }, fileName: string, bytes: Uint8Array) {
@@ -38,7 +40,7 @@ it('restores generated data to identical rows and image bytes', async () => {
     expect(readStoredState(target).receipts).toEqual(readStoredState(source).receipts);
   });
 
-  await fc.assert(property, { seed: 752, numRuns: 40 });
+  await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 40 });
 });
 
 it('restores 500 receipts of 400 kB with identical bytes', async () => {
@@ -82,8 +84,7 @@ it('removes the replaced images and the extracted files', async () => {
 
   await restoreArchive(target, archive);
 
-  const fileNames = await target.fileStore.listFileNames(getReceiptsDirectoryUri(target.fileStore));
-  expect(fileNames).toEqual(['first.jpg', 'second.jpg']);
+  expect(await listReceiptFiles(target)).toEqual(['first.jpg', 'second.jpg']);
   expect(await listCacheFiles(target)).toEqual([]);
 });
 

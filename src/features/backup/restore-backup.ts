@@ -1,4 +1,5 @@
 import { installBuiltInRates } from '@/features/rates/built-in-rates';
+import { findUnreferencedFileNames } from '@/features/receipts/queries';
 import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { Timestamp } from '@/lib/calendar-date';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
@@ -34,6 +35,13 @@ function planImageMoves(
   }
 
   return { receipts, moves };
+}
+
+async function deleteUnreferencedImages(
+  { database, fileStore }: Services,
+  fileNames: string[],
+): Promise<void> {
+  await deleteReceiptFiles(fileStore, await findUnreferencedFileNames(database, fileNames));
 }
 
 async function finishRestore(
@@ -76,19 +84,16 @@ export async function restoreBackup(
     await replaceTables(database, { ...backup.tables, receipts });
   } catch (error) {
     const addedFileNames = moves.map((move) => move.fileName);
-    await deleteReceiptFiles(fileStore, addedFileNames);
+    await Promise.allSettled([deleteUnreferencedImages(services, addedFileNames)]);
     throw error;
   } finally {
     await discardExtractedFiles(fileStore);
   }
 
   reportStage('cleaningUp');
-  const newFileNames = new Set(receipts.map((receipt) => receipt.fileName));
-  const unreferencedFileNames = oldFileNames.filter((fileName) => !newFileNames.has(fileName));
-
   // The restore has committed, so a later failure must not be reported as a failed restore.
   await Promise.allSettled([
     finishRestore(services, backup.exportedAt),
-    deleteReceiptFiles(fileStore, unreferencedFileNames),
+    deleteUnreferencedImages(services, oldFileNames),
   ]);
 }

@@ -4,11 +4,12 @@ import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/lib/services/context';
 
+import { FilePrompt } from './file-prompt';
 import { discardExtractedFiles, openBackup, type ValidatedBackup } from './open-backup';
 import { countStoredRecords } from './queries';
 import { restoreBackup } from './restore-backup';
 import { RestoreReview } from './restore-review';
-import { FilePrompt, RestoreSuccess } from './restore-states';
+import { RestoreSuccess } from './restore-success';
 import { StageProgress } from './stage-progress';
 import { RESTORE_STAGES, VALIDATION_STAGES } from './stages';
 import { useStagedTask } from './use-staged-task';

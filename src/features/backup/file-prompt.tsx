@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
@@ -8,10 +6,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { getUserMessage } from '@/lib/user-error';
-
-import { MissingImagesNotice } from './missing-images-notice';
-import type { ValidatedBackup } from './open-backup';
-import { countBackupRecords, formatRecordCounts } from './record-counts';
 
 const FAILURE_MESSAGE = 'Check your phone’s free space, then try again.';
 
@@ -26,7 +20,7 @@ export function FilePrompt({ error, isPicking, onChooseFile }: FilePromptProps):
         <EmptyState
           icon={FileX}
           tone="danger"
-          title="Couldn’t restore it"
+          title="Couldn’t restore the backup"
           message={`${getUserMessage(error, FAILURE_MESSAGE)} Nothing on this phone has changed.`}
         >
           {button}
@@ -40,23 +34,6 @@ export function FilePrompt({ error, isPicking, onChooseFile }: FilePromptProps):
           {button}
         </EmptyState>
       )}
-    </ScreenScrollView>
-  );
-}
-
-export function RestoreSuccess({ backup }: { backup: ValidatedBackup }): ReactElement {
-  const recordsText = formatRecordCounts(countBackupRecords(backup.tables)) ?? 'no records';
-
-  return (
-    <ScreenScrollView>
-      <MissingImagesNotice count={backup.missingImageCount} />
-      <EmptyState
-        icon={CircleCheck}
-        title="Backup restored"
-        message={`This phone now holds ${recordsText}. AI receipt reading is off until you turn it on in Settings.`}
-      >
-        <Button label="Done" className="min-w-40" onPress={() => router.dismissAll()} />
-      </EmptyState>
     </ScreenScrollView>
   );
 }

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+
+import { CountTiles } from './count-tiles';
+import { MissingImagesNotice } from './missing-images-notice';
+import type { ValidatedBackup } from './open-backup';
+import { countBackupRecords } from './record-counts';
+
+export function RestoreSuccess({ backup }: { backup: ValidatedBackup }): ReactElement {
+  return (
+    <>
+      <ScreenScrollView>
+        <View className="grow justify-center gap-3">
+          <View className="items-center gap-2 pb-3">
+            <View className="mb-2 size-16 items-center justify-center rounded-full bg-accent">
+              <Icon icon={Check} size={32} color="on-primary" />
+            </View>
+            <Text role="heading" size="figure" weight="bold">
+              Backup restored
+            </Text>
+            <Text color="text-muted" className="max-w-72 text-center">
+              AI receipt reading is off until you turn it on in Settings.
+            </Text>
+          </View>
+          <Card>
+            <CountTiles counts={countBackupRecords(backup.tables)} />
+          </Card>
+          <MissingImagesNotice count={backup.missingImageCount} />
+        </View>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button label="Done" onPress={() => router.dismissAll()} />
+      </ScreenFooter>
+    </>
+  );
+}
