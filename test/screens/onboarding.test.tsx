@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { getReaderSettings } from '@/features/receipt-reading/queries';
+
+import { createPopulatedServices, exportArchive, stubPickedFile } from '../backup/operations';
+import { NOW } from '../fixed-clock';
+import { pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+async function renderFreshInstall() {
+  const services = await createTestServices();
+  services.flagStore.deleteFlag('onboardedAt');
+  await renderApp('/', services);
+
+  return services;
+}
+
+function findEventsTab() {
+  return screen.findByRole('tab', { name: 'Events', selected: true });
+}
+
+it('opens with the independence notice and says that data stays on the phone', async () => {
+  await renderFreshInstall();
+
+  expect(
+    screen.getByText(/not linked to or endorsed by the Ministry of Defence/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Stays on your phone')).toBeOnTheScreen();
+});
+
+it('offers AI reading with its consent text, off by default', async () => {
+  await renderFreshInstall();
+
+  await pressButton('Continue');
+
+  expect(screen.getByRole('switch', { name: 'AI receipt reading' })).not.toBeChecked();
+  expect(screen.getByText(/sensitive location or activity/)).toBeOnTheScreen();
+});
+
+it('leads to the Events tab, with no history', async () => {
+  const services = await renderFreshInstall();
+
+  await pressButton('Continue');
+  await pressButton('Get started');
+
+  expect(await findEventsTab()).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
+  expect(services.flagStore.getFlag('onboardedAt')).toBe(NOW);
+});
+
+it('records consent when AI reading is switched on', async () => {
+  const { database } = await renderFreshInstall();
+  await pressButton('Continue');
+
+  fireEvent.press(screen.getByRole('switch'));
+  await pressButton('Get started');
+
+  await findEventsTab();
+  expect(await getReaderSettings(database)).toMatchObject({ aiEnabled: true, aiConsentAt: NOW });
+});
+
+it('stays unfinished when the choice cannot be saved', async () => {
+  const services = await renderFreshInstall();
+  services.database.failStatements('insert into "reader_settings"');
+
+  await pressButton('Continue');
+  await pressButton('Get started');
+
+  expect(await screen.findByText('Couldn’t save your choice. Try again.')).toBeOnTheScreen();
+  expect(services.flagStore.getFlag('onboardedAt')).toBeNull();
+});
+
+it('returns to the first step with the platform’s back control', async () => {
+  await renderFreshInstall();
+  await pressButton('Continue');
+
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  } else {
+    await pressButton('Back');
+  }
+
+  expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+});
+
+it('leads to the Events tab, with no history, after a restore', async () => {
+  const archive = await exportArchive(await createPopulatedServices());
+  await stubPickedFile(await renderFreshInstall(), archive);
+
+  await pressButton('Restore a backup');
+  await pressButton('Choose backup file');
+  await pressButton('Restore this backup');
+  await pressButton('Done');
+
+  expect(await findEventsTab()).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
+});
+
+it('redirects a link to onboarding once it is complete', async () => {
+  await renderApp('/onboarding', await createTestServices());
+
+  expect(await findEventsTab()).toBeOnTheScreen();
+});

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildClaim, buildVehicle } from '@dev/seed/factories';
+
+import { pressButton, renderApp } from '../render-app';
+import { createTestServices } from '../services';
+
+const OLD_EXPORT_FLAGS = [['backupExportedAt', '2026-11-28T12:00:00.000Z']];
+
+it('says that no backup has been exported', async () => {
+  await renderApp('/settings', await createTestServices());
+
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+it('shows the date of the last export', async () => {
+  await renderApp('/settings', await createTestServices({ flags: OLD_EXPORT_FLAGS }));
+
+  expect(screen.getByText('Last export 28 Nov 2026')).toBeOnTheScreen();
+});
+
+it('shows the rate table’s version', async () => {
+  await renderApp('/settings', await createTestServices());
+
+  expect(await screen.findByText('Table 2027-01 · 152 countries')).toBeOnTheScreen();
+});
+
+it('counts the vehicles', async () => {
+  const vehicles = [buildVehicle(), buildVehicle()];
+
+  await renderApp('/settings', await createTestServices({ vehicles }));
+
+  expect(await screen.findByText('2 vehicles')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Back up', '/backup'],
+  ['AI provider and key', '/ai-reading'],
+  ['Daily rates', '/rates'],
+  ['Rate table', '/rates/table'],
+  ['Vehicles', '/vehicles'],
+  ['Backup and restore', '/backup'],
+  ['Appearance', '/appearance'],
+  ['About Daysack', '/about'],
+])('leads from %s to %s', async (label, pathname) => {
+  const app = await renderApp('/settings', await createTestServices());
+
+  await pressButton(new RegExp(`^${label}`));
+
+  await screen.findByRole('button', { name: /^(Back|Close)$/ });
+  expect(app.getPathname()).toBe(pathname);
+});
+
+it('hides the backup reminder when it is dismissed', async () => {
+  const seed = { claims: [buildClaim()], flags: OLD_EXPORT_FLAGS };
+  await renderApp('/settings', await createTestServices(seed));
+
+  await pressButton('Dismiss backup reminder');
+
+  expect(screen.queryByText('Time for a backup')).toBeNull();
+});
+
+it.each(['/', '/settings'])('leads from the backup reminder on %s to the export', async (url) => {
+  const seed = { claims: [buildClaim()], flags: OLD_EXPORT_FLAGS };
+  await renderApp(url, await createTestServices(seed));
+
+  await pressButton(/^Time for a backup/);
+
+  expect(await screen.findByRole('button', { name: 'Export backup' })).toBeOnTheScreen();
+});
+
+it('shows no backup reminder without records', async () => {
+  await renderApp('/settings', await createTestServices({ flags: OLD_EXPORT_FLAGS }));
+
+  await screen.findByText('None added yet');
+
+  expect(screen.queryByText('Time for a backup')).toBeNull();
+});
+
+it('stores the selected appearance', async () => {
+  const services = await createTestServices();
+  await renderApp('/appearance', services);
+
+  fireEvent.press(screen.getByRole('radio', { name: /^Dark/ }));
+
+  expect(screen.getByRole('radio', { name: /^Dark/ })).toBeChecked();
+  expect(services.flagStore.getFlag('appearance')).toBe('dark');
+});
+
+it.each([
+  /not linked to or endorsed by the Ministry of Defence/,
+  /What is stored/,
+  /What is sent/,
+  /Ministry of Defence, © Crown copyright/,
+  /not MOD limits. HM Revenue & Customs, © Crown copyright/,
+])('states %s on the About screen', async (text) => {
+  await renderApp('/about', await createTestServices());
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
