@@ -12,7 +12,7 @@ import { addFormReceipt, getReceiptEdits, NO_RECEIPT_EDITS } from './receipt-edi
 import { deleteReceiptFiles } from './receipt-files';
 
 /** `pendingResult` is what a picker returned after Android had ended the app. */
-export type CaptureSource = 'camera' | 'library' | 'pendingResult';
+type CaptureSource = 'camera' | 'library' | 'pendingResult';
 
 export type ReceiptCapture = {
   isSheetOpen: boolean;
