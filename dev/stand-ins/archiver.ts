@@ -41,11 +41,11 @@ export function createFflateArchiver(fileStore: KeyValueFileStore): Archiver {
       const files = unzipSync(archive);
       verifyChecksums(archive, files);
 
-      for (const [path, bytes] of Object.entries(files)) {
-        if (!path.endsWith('/')) {
-          await fileStore.writeFile(`${directoryUri}/${path}`, bytes);
-        }
-      }
+      await Promise.all(
+        Object.entries(files)
+          .filter(([path]) => !path.endsWith('/'))
+          .map(([path, bytes]) => fileStore.writeFile(`${directoryUri}/${path}`, bytes)),
+      );
     },
   };
 }

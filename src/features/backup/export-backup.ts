@@ -16,6 +16,7 @@ import {
   MANIFEST_FILE_NAME,
 } from './manifest';
 import { readTables } from './queries';
+import { runInBatches } from './run-in-batches';
 import type { ReportStage } from './stages';
 
 export type ExportResult = { missingImageCount: number };
@@ -49,12 +50,12 @@ async function stageFiles(fileStore: FileStore, manifest: Manifest): Promise<voi
 
   await fileStore.deleteDirectory(getStagingUri(fileStore));
   await fileStore.writeFile(getStagingUri(fileStore, MANIFEST_FILE_NAME), encodedManifest);
-  for (const { fileName } of images) {
-    await fileStore.copyFile(
+  await runInBatches(images, ({ fileName }) =>
+    fileStore.copyFile(
       getReceiptUri(fileStore, fileName),
       getStagingUri(fileStore, IMAGE_DIRECTORY_NAME, fileName),
-    );
-  }
+    ),
+  );
 }
 
 async function writeArchive(

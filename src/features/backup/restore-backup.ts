@@ -8,6 +8,7 @@ import type { Services } from '@/lib/services/types';
 
 import { discardExtractedFiles, type ValidatedBackup } from './open-backup';
 import { replaceTables } from './queries';
+import { runInBatches } from './run-in-batches';
 import type { ReportStage } from './stages';
 
 type ImageMove = { sourceUri: string; fileName: string };
@@ -76,9 +77,9 @@ export async function restoreBackup(
   const { receipts, moves } = planImageMoves(backup, new Set(oldFileNames), generateId);
 
   try {
-    for (const { sourceUri, fileName } of moves) {
-      await fileStore.moveFile(sourceUri, getReceiptUri(fileStore, fileName));
-    }
+    await runInBatches(moves, ({ sourceUri, fileName }) =>
+      fileStore.moveFile(sourceUri, getReceiptUri(fileStore, fileName)),
+    );
 
     reportStage('replacingRecords');
     await replaceTables(database, { ...backup.tables, receipts });
