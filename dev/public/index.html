@@ -32,6 +32,12 @@
       * {
         scrollbar-width: none;
       }
+      /* On a phone a covered screen keeps its layout. The browser's stack removes it, so a
+         covered list would measure every row as 0 high and load all of its pages. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
