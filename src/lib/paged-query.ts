@@ -32,9 +32,9 @@ export function usePagedQuery<Row>(
   });
 }
 
-/** Does nothing during a fetch, because fetchNextPage would cancel a refresh after a write. */
 export function loadNextPage<Row>(query: PagedQuery<Row>): void {
-  if (query.hasNextPage && !query.isFetching) {
-    void query.fetchNextPage();
+  if (query.hasNextPage) {
+    // By default, fetchNextPage would cancel a refresh that follows a write.
+    void query.fetchNextPage({ cancelRefetch: false });
   }
 }

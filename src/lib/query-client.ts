@@ -1,19 +1,54 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import {
+  matchQuery,
+  MutationCache,
+  type Query,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+let priorityQueryKeys: readonly QueryKey[] = [];
 
 /**
- * Reloads what is on screen after a write. Inactive results are removed instead of marked stale,
- * so that a form never opens with the values that a record had before the write.
+ * Makes the calling screen's queries refresh before those of hidden tabs. The priority lasts while
+ * a form covers the screen, because the form returns to it. `queryKeys` must be a constant.
  */
-export function refreshQueries(queryClient: QueryClient): Promise<void> {
-  queryClient.removeQueries({ type: 'inactive' });
-  return queryClient.invalidateQueries();
+export function useRefreshPriority(queryKeys: readonly QueryKey[]): void {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    function setPriority(): void {
+      if (navigation.isFocused()) {
+        priorityQueryKeys = queryKeys;
+      }
+    }
+
+    setPriority();
+    return navigation.addListener('focus', setPriority);
+  }, [navigation, queryKeys]);
 }
 
-/** Queries read local storage, so they never wait for a network, retry or expire. */
+/** Reloads every mounted query after a write. */
+export async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  const queryKeys = priorityQueryKeys;
+
+  function hasPriority(query: Query): boolean {
+    return queryKeys.some((queryKey) => matchQuery({ queryKey }, query));
+  }
+
+  await queryClient.invalidateQueries({ predicate: hasPriority });
+  await queryClient.invalidateQueries({ predicate: (query) => !hasPriority(query) });
+}
+
+/**
+ * Queries read local storage, so they never wait for a network, retry or expire. A result is
+ * dropped when its screen closes, so that a form never opens with values from before a write.
+ */
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
       mutations: { networkMode: 'always', retry: false },
     },
     mutationCache: new MutationCache({ onSettled: () => void refreshQueries(queryClient) }),

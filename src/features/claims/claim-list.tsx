@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { groupByMonth } from '@/components/month-sections';
 import { ErrorState } from '@/components/ui/error-state';
-import { FAB_CLEARANCE } from '@/components/ui/fab';
+import { Fab, FAB_CLEARANCE } from '@/components/ui/fab';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { type ListSection, SectionList } from '@/components/ui/section-list';
 import { RowsSkeleton } from '@/components/ui/skeleton';
@@ -16,6 +17,10 @@ import { ClaimsEmptyState } from './claims-empty-state';
 import { useClaimList, useClaimsSummary } from './hooks';
 import { useClaimListStore } from './list-store';
 import type { ClaimListItem } from './queries';
+
+function openNewClaimForm(): void {
+  router.navigate('/claims/new');
+}
 
 function ListSkeleton(): ReactElement {
   return (
@@ -33,7 +38,7 @@ function SwipeHint(): ReactElement {
   );
 }
 
-export function ClaimList({ onAddClaim }: { onAddClaim: () => void }): ReactElement {
+export function ClaimList(): ReactElement {
   const { filter, isSearchOpen, searchText, setFilter } = useClaimListStore();
   const listQuery = useClaimList(filter, searchText.trim());
   const summaryQuery = useClaimsSummary();
@@ -61,16 +66,23 @@ export function ClaimList({ onAddClaim }: { onAddClaim: () => void }): ReactElem
   };
 
   return (
-    <SectionList
-      sections={filter === 'due' ? [dueSection] : groupByMonth(rows)}
-      getRowKey={(claim) => claim.id}
-      renderRow={(claim) => <ClaimRow claim={claim} variant="all" />}
-      header={<ClaimListHeader summary={summaryQuery.data} />}
-      footer={rows.some((claim) => claim.status !== 'paid') ? <SwipeHint /> : undefined}
-      emptyState={isLoading ? <ListSkeleton /> : <ClaimsEmptyState onAddClaim={onAddClaim} />}
-      bottomPadding={FAB_CLEARANCE}
-      scrollResetKey={isSearchOpen ? searchText : undefined}
-      onEndReached={() => loadNextPage(listQuery)}
-    />
+    <>
+      <SectionList
+        sections={filter === 'due' ? [dueSection] : groupByMonth(rows)}
+        getRowKey={(claim) => claim.id}
+        renderRow={(claim) => <ClaimRow {...claim} variant="all" />}
+        header={<ClaimListHeader summary={summaryQuery.data} />}
+        footer={rows.some((claim) => claim.status !== 'paid') ? <SwipeHint /> : undefined}
+        emptyState={
+          isLoading ? <ListSkeleton /> : <ClaimsEmptyState onAddClaim={openNewClaimForm} />
+        }
+        bottomPadding={FAB_CLEARANCE}
+        scrollResetKey={isSearchOpen ? searchText : undefined}
+        onEndReached={() => loadNextPage(listQuery)}
+      />
+      {summaryQuery.data?.hasClaims && !isSearchOpen && (
+        <Fab label="Add claim" onPress={openNewClaimForm} />
+      )}
+    </>
   );
 }

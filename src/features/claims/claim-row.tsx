@@ -14,9 +14,10 @@ import { type ClaimRowVariant, getClaimDetails } from './claim-details';
 import { useAdvanceClaimStatus } from './hooks';
 import type { ClaimListItem } from './queries';
 
-type ClaimRowProps = { claim: ClaimListItem; variant: ClaimRowVariant };
+/** The claim is spread into props, so that memo compares its values after each refresh. */
+type ClaimRowProps = ClaimListItem & { variant: ClaimRowVariant };
 
-function ClaimSubtitle({ claim, variant }: ClaimRowProps): ReactElement {
+function ClaimSubtitle({ variant, ...claim }: ClaimRowProps): ReactElement {
   const { summary, warnings } = getClaimDetails(claim, variant, useToday());
 
   return (
@@ -34,7 +35,7 @@ function ClaimSubtitle({ claim, variant }: ClaimRowProps): ReactElement {
   );
 }
 
-export const ClaimRow = memo(function ClaimRow({ claim, variant }: ClaimRowProps): ReactElement {
+export const ClaimRow = memo(function ClaimRow({ variant, ...claim }: ClaimRowProps): ReactElement {
   const advanceStatus = useAdvanceClaimStatus();
   const { label, icon, tone } = CATEGORIES[claim.category];
 
@@ -43,7 +44,7 @@ export const ClaimRow = memo(function ClaimRow({ claim, variant }: ClaimRowProps
       recordId={claim.id}
       status={claim.status}
       title={claim.description || label}
-      subtitle={<ClaimSubtitle claim={claim} variant={variant} />}
+      subtitle={<ClaimSubtitle {...claim} variant={variant} />}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         <View className="items-end gap-0.5">

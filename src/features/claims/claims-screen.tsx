@@ -1,24 +1,24 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { Fab } from '@/components/ui/fab';
 import { TabHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { useRefreshPriority } from '@/lib/query-client';
 import { Screen } from '@/components/ui/screen';
 
 import { ClaimList } from './claim-list';
-import { useClaimsSummary } from './hooks';
 import { useClaimListStore } from './list-store';
 
-function openNewClaim(): void {
-  router.navigate('/claims/new');
-}
+const QUERY_KEYS = [
+  ['claims', 'list'],
+  ['claims', 'summary'],
+];
 
 export function ClaimsScreen(): ReactElement {
+  useRefreshPriority(QUERY_KEYS);
+
   const { isSearchOpen, toggleSearch } = useClaimListStore();
-  const { data: summary } = useClaimsSummary();
 
   return (
     <Screen>
@@ -32,8 +32,7 @@ export function ClaimsScreen(): ReactElement {
           />
         }
       />
-      <ClaimList onAddClaim={openNewClaim} />
-      {summary?.hasClaims && !isSearchOpen && <Fab label="Add claim" onPress={openNewClaim} />}
+      <ClaimList />
     </Screen>
   );
 }

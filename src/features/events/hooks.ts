@@ -35,9 +35,11 @@ type EventWithRates = { event: EventRecord; catalog: RateCatalog };
 /** Resolves to null when eventId is null or the event does not exist. */
 export function useEventSummary(eventId: string | null): UseQueryResult<EventSummary | null> {
   const { database } = useServices();
+  const unfinishedEvents = useUnfinishedEvents().data;
 
   return useQuery({
     queryKey: ['events', 'summary', eventId],
+    placeholderData: unfinishedEvents?.find(({ event }) => event.id === eventId),
     queryFn: () => (eventId === null ? null : getEventSummary(database, eventId)),
   });
 }

@@ -9,7 +9,6 @@ import { PROPERTY_OPTIONS } from '@test/property';
 import { createTestServices } from '@test/services';
 
 import {
-  findEventInProgress,
   getEventSummary,
   listFinishedEvents,
   listOverlappingEvents,
@@ -85,17 +84,6 @@ describe('an event that ends today', () => {
       1,
     );
   });
-});
-
-it('picks the higher rate among events in progress', async () => {
-  const { database } = await createTestServices({
-    events: [
-      buildEvent({ id: 'higher', dailyRatePence: 6000 }),
-      buildEvent({ id: 'lower', dailyRatePence: 3000, startDate: TODAY }),
-    ],
-  });
-
-  expect((await findEventInProgress(database, TODAY)).id).toBe('higher');
 });
 
 it.each([

@@ -88,22 +88,6 @@ export function listEvents(
     .all();
 }
 
-/** JSP 752 para 05.0113: a day that several events cover is claimed at the higher rate. */
-export async function findEventInProgress(
-  runner: QueryRunner,
-  date: CalendarDate,
-): Promise<EventRecord | null> {
-  const event = await runner
-    .select()
-    .from(events)
-    .where(and(lte(events.startDate, date), gte(events.endDate, date)))
-    .orderBy(desc(events.dailyRatePence), desc(events.startDate))
-    .limit(1)
-    .get();
-
-  return event ?? null;
-}
-
 /** The events that share a day with `dates`, except the one with `ownEventId`. */
 export function listOverlappingEvents(
   runner: QueryRunner,

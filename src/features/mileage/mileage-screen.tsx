@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { TabHeader } from '@/components/ui/header';
+import { useRefreshPriority } from '@/lib/query-client';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { SectionList } from '@/components/ui/section-list';
 import { CardSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
@@ -24,6 +25,8 @@ import { SummaryCard } from './summary-card';
 import type { TaxYear } from './tax-year';
 import { TaxYearSelector } from './tax-year-selector';
 import { UnpaidMmaNotice } from './unpaid-mma-notice';
+
+const QUERY_KEYS = [['mileage']];
 
 function TaxYearOverview({ summary }: { summary: TaxYearSummary }): ReactElement {
   const { taxYear } = summary;
@@ -101,6 +104,8 @@ function TaxYearContent({ taxYear }: { taxYear: TaxYear }): ReactElement {
 }
 
 export function MileageScreen(): ReactElement {
+  useRefreshPriority(QUERY_KEYS);
+
   const taxYear = useSelectedTaxYear();
 
   return (

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlValue } from '../database/database';
 
@@ -6,16 +6,29 @@ const DATABASE_NAME = 'daysack.db';
 
 let connection: SQLiteDatabase | undefined;
 
+/** Values are always bound as parameters, so the number of distinct statements stays small. */
+const statementsBySql = new Map<string, SQLiteStatement>();
+
 /** Opens the connection on first use. createDatabase serialises calls, so it is opened once. */
-export async function executeDeviceSql(sql: string, parameters: SqlValue[]): Promise<unknown[][]> {
+async function getStatement(sql: string): Promise<SQLiteStatement> {
   connection ??= await openDatabaseAsync(DATABASE_NAME);
 
-  const statement = await connection.prepareAsync(sql);
+  const statement = statementsBySql.get(sql) ?? (await connection.prepareAsync(sql));
+  statementsBySql.set(sql, statement);
+
+  return statement;
+}
+
+export async function executeDeviceSql(sql: string, parameters: SqlValue[]): Promise<unknown[][]> {
+  const statement = await getStatement(sql);
+
   try {
     const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
     return await result.getAllAsync();
-  } finally {
-    // finalizeAsync rejects after a failed step, which would replace the step's own error.
+  } catch (error) {
+    // A failed statement can hold a lock until it is finalised, which rejects with the same error.
+    statementsBySql.delete(sql);
     await Promise.allSettled([statement.finalizeAsync()]);
+    throw error;
   }
 }

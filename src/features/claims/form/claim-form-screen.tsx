@@ -5,15 +5,16 @@ import { View } from 'react-native';
 
 import { RecordLoader } from '@/components/ui/record-loader';
 import { RowsSkeleton } from '@/components/ui/skeleton';
+import { useUnfinishedEvents } from '@/features/events/hooks';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 
 import { ClaimForm } from './claim-form';
 import {
+  getNewClaimState,
   type InitialFormState,
   loadClaimState,
   loadNewClaimState,
-  type NewClaimParameters,
 } from './initial-state';
 
 function ClaimFormSkeleton(): ReactElement {
@@ -28,16 +29,17 @@ function ClaimFormSkeleton(): ReactElement {
 type ClaimFormLoaderProps = {
   title: string;
   loadState: (services: Services) => Promise<InitialFormState | null>;
+  getCachedState?: (services: Services) => InitialFormState | undefined;
 };
 
 /** Loads once per mounted form: a later write must not reset what the user has entered. */
-function ClaimFormLoader({ title, loadState }: ClaimFormLoaderProps): ReactElement {
+function ClaimFormLoader({ title, loadState, getCachedState }: ClaimFormLoaderProps): ReactElement {
   const services = useServices();
   const query = useQuery({
     queryKey: ['claim-form', useId()],
     queryFn: () => loadState(services),
+    initialData: () => getCachedState?.(services),
     staleTime: 'static',
-    gcTime: 0,
   });
 
   return (
@@ -48,12 +50,16 @@ function ClaimFormLoader({ title, loadState }: ClaimFormLoaderProps): ReactEleme
 }
 
 export function NewClaimScreen(): ReactElement {
-  const parameters = useLocalSearchParams<NewClaimParameters>();
+  const { eventId } = useLocalSearchParams<{ eventId?: string }>();
+  const unfinishedEvents = useUnfinishedEvents().data;
 
   return (
     <ClaimFormLoader
       title="New claim"
-      loadState={(services) => loadNewClaimState(services, parameters)}
+      loadState={(services) => loadNewClaimState(services, eventId)}
+      getCachedState={(services) =>
+        unfinishedEvents && getNewClaimState(services, unfinishedEvents, eventId)
+      }
     />
   );
 }

@@ -1,19 +1,19 @@
 import { clampDateToEvent } from '@/features/events/event-dates';
-import { findEvent, findEventInProgress } from '@/features/events/queries';
+import { findEventInProgress } from '@/features/events/event-in-progress';
+import { type EventSummary, findEvent, listUnfinishedEvents } from '@/features/events/queries';
 import { listClaimReceipts } from '@/features/receipts/queries';
 import { INTERRUPTED_READING } from '@/features/receipts/reading-store';
 import { NO_RECEIPT_EDITS, type ReceiptEdits } from '@/features/receipts/receipt-edits';
 import { getLocalDate } from '@/lib/calendar-date';
 import type { ClaimRecord } from '@/lib/database/schema/claims';
+import type { EventRecord } from '@/lib/database/schema/events';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 import { formatPenceAsDecimal } from '@/lib/money';
 import type { Services } from '@/lib/services/types';
 
-import { type ClaimValues, claimValuesSchema } from './claim-schema';
+import type { ClaimValues } from './claim-schema';
 import { type FormDraft, readFormDraft } from './form-draft';
 import { findClaim } from './queries';
-
-export type NewClaimParameters = { eventId?: string; date?: string };
 
 export type InitialFormState = {
   claimId: string;
@@ -25,16 +25,11 @@ export type InitialFormState = {
   isRecovered: boolean;
 };
 
-/** An invalid `date` and an unknown `eventId`, as in an old link, are ignored. */
-export async function loadNewClaimState(
-  { database, clock, generateId }: Services,
-  { eventId, date }: NewClaimParameters,
-): Promise<InitialFormState> {
-  const preferredDate =
-    claimValuesSchema.shape.date.safeParse(date).data ?? getLocalDate(clock.getNow());
-  const event = eventId
-    ? await findEvent(database, eventId)
-    : await findEventInProgress(database, preferredDate);
+function buildNewClaimState(
+  { clock, generateId }: Services,
+  event: EventRecord | null,
+): InitialFormState {
+  const today = getLocalDate(clock.getNow());
 
   return {
     claimId: generateId(),
@@ -42,7 +37,7 @@ export async function loadNewClaimState(
     values: {
       amount: '',
       eventId: event?.id ?? null,
-      date: event ? clampDateToEvent(preferredDate, event) : preferredDate,
+      date: event ? clampDateToEvent(today, event) : today,
       category: 'subsistence',
       description: '',
       status: 'draft',
@@ -51,6 +46,39 @@ export async function loadNewClaimState(
     receiptEdits: NO_RECEIPT_EDITS,
     isRecovered: false,
   };
+}
+
+/**
+ * Needs no query, so that the form opens in one render. Without an eventId, the claim starts in the
+ * event in progress. Returns undefined when `eventId` is not among `unfinishedEvents`.
+ */
+export function getNewClaimState(
+  services: Services,
+  unfinishedEvents: EventSummary[],
+  eventId?: string,
+): InitialFormState | undefined {
+  if (eventId === undefined) {
+    const today = getLocalDate(services.clock.getNow());
+    return buildNewClaimState(services, findEventInProgress(unfinishedEvents, today));
+  }
+
+  const summary = unfinishedEvents.find(({ event }) => event.id === eventId);
+  return summary && buildNewClaimState(services, summary.event);
+}
+
+/** An unknown `eventId`, as in an old link, is ignored. */
+export async function loadNewClaimState(
+  services: Services,
+  eventId?: string,
+): Promise<InitialFormState> {
+  const { database, clock } = services;
+  const today = getLocalDate(clock.getNow());
+  const event =
+    eventId === undefined
+      ? findEventInProgress(await listUnfinishedEvents(database, today), today)
+      : await findEvent(database, eventId);
+
+  return buildNewClaimState(services, event);
 }
 
 function toClaimValues(claim: ClaimRecord): ClaimValues {

@@ -21,7 +21,7 @@ async function listFileNamesAfterSweep({ fileStore }) {
 }
 
 async function storeDraft(services, receipt) {
-  const { values } = await loadNewClaimState(services, {});
+  const { values } = await loadNewClaimState(services);
   const draft = { claimId: claim.id, values, addedReceipts: [receipt], removedReceiptIds: [] };
 
   writeFormDraft(services.flagStore, draft);

@@ -1,9 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui/toast';
 import { closeReceiptEdits, getReceiptEdits } from '@/features/receipts/receipt-edits';
 import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
+import { refreshQueries } from '@/lib/query-client';
 import { useServices } from '@/lib/services/context';
 
 import { buildClaimRecord } from './claim-record';
@@ -18,9 +19,13 @@ type ClaimActions = {
   discardChanges: () => void;
 };
 
-/** The three ways in which a claim form ends. A file is deleted only once no row names it. */
+/**
+ * The three ways in which a claim form ends. A file is deleted only once no row names it.
+ * useMutation is not used, because its pending state would render the whole form again.
+ */
 export function useClaimActions(formId: string, initialState: InitialFormState): ClaimActions {
   const { database, fileStore, flagStore, clock } = useServices();
+  const queryClient = useQueryClient();
   const { claimId } = initialState;
 
   function getAddedReceipts(): ReceiptRecord[] {
@@ -35,32 +40,25 @@ export function useClaimActions(formId: string, initialState: InitialFormState):
     return deleteReceiptFiles(fileStore, fileNames);
   }
 
-  const saveMutation = useMutation({
-    async mutationFn(input: ClaimInput) {
-      const edits = getReceiptEdits(formId);
-      if (edits === null) {
-        throw new Error(`Claim form closed before its save: claimId=${claimId}`);
-      }
+  async function saveClaim(input: ClaimInput): Promise<SaveResult> {
+    const edits = getReceiptEdits(formId);
+    if (edits === null) {
+      throw new Error(`Claim form closed before its save: claimId=${claimId}`);
+    }
 
-      const claim = buildClaimRecord(input, initialState, clock.getNow().toISOString());
-      const result = await upsertClaim(database, claim, edits);
-      await closeForm(edits.removed);
+    const claim = buildClaimRecord(input, initialState, clock.getNow().toISOString());
+    const result = await upsertClaim(database, claim, edits);
+    void refreshQueries(queryClient);
+    await closeForm(edits.removed);
 
-      return result;
-    },
-  });
+    return result;
+  }
 
-  const deleteMutation = useMutation({
-    async mutationFn() {
-      const deletedReceipts = await deleteClaim(database, claimId);
-      await closeForm([...deletedReceipts, ...getAddedReceipts()]);
-    },
-    onSuccess: () => showToast({ message: 'Claim deleted' }),
-  });
+  async function deleteSavedClaim(): Promise<void> {
+    const deletedReceipts = await deleteClaim(database, claimId);
+    void refreshQueries(queryClient);
+    await closeForm([...deletedReceipts, ...getAddedReceipts()]);
+  }
 
-  return {
-    saveClaim: saveMutation.mutateAsync,
-    deleteSavedClaim: deleteMutation.mutateAsync,
-    discardChanges: () => void closeForm(getAddedReceipts()),
-  };
+  return { saveClaim, deleteSavedClaim, discardChanges: () => void closeForm(getAddedReceipts()) };
 }

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RecordLoader } from '@/components/ui/record-loader';
+import { useRefreshPriority } from '@/lib/query-client';
 import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SectionList } from '@/components/ui/section-list';
@@ -25,6 +26,11 @@ import { EventJourneys } from '@/features/mileage/event-journeys';
 import { loadNextPage, type PagedQuery } from '@/lib/paged-query';
 
 import { EventFigures } from './event-figures';
+
+const QUERY_KEYS = [
+  ['events', 'summary'],
+  ['claims', 'event'],
+];
 
 function EmptyClaimList({ query }: { query: PagedQuery<ClaimListItem> }): ReactElement {
   return (
@@ -46,6 +52,8 @@ function EmptyClaimList({ query }: { query: PagedQuery<ClaimListItem> }): ReactE
 }
 
 export function EventDetailScreen(): ReactElement {
+  useRefreshPriority(QUERY_KEYS);
+
   const { id } = useLocalSearchParams<{ id: string }>();
   const summaryQuery = useEventSummary(id);
   const { sections, query: claimsQuery } = useEventClaimSections(id);
@@ -67,7 +75,7 @@ export function EventDetailScreen(): ReactElement {
           <SectionList
             sections={sections}
             getRowKey={(claim) => claim.id}
-            renderRow={(claim) => <ClaimRow claim={claim} variant="event" />}
+            renderRow={(claim) => <ClaimRow {...claim} variant="event" />}
             header={<EventFigures summary={summary} />}
             emptyState={<EmptyClaimList query={claimsQuery} />}
             footer={<EventJourneys eventId={id} />}

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Fab, FAB_CLEARANCE } from '@/components/ui/fab';
 import { TabHeader } from '@/components/ui/header';
+import { useRefreshPriority } from '@/lib/query-client';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { type ListSection, SectionList } from '@/components/ui/section-list';
 import { CardSkeleton } from '@/components/ui/skeleton';
@@ -21,6 +22,8 @@ import { loadNextPage } from '@/lib/paged-query';
 import { useToday } from '@/lib/today';
 
 import { EventCard } from './event-card';
+
+const QUERY_KEYS = [['events']];
 
 function openRates(): void {
   router.navigate('/rates');
@@ -113,6 +116,8 @@ function EventList(): ReactElement {
 }
 
 export function EventsScreen(): ReactElement {
+  useRefreshPriority(QUERY_KEYS);
+
   return (
     <Screen>
       <TabHeader

@@ -1,22 +1,29 @@
+import { useStore } from '@tanstack/react-form';
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 
+import type { FormController } from './use-form-controller';
 import { useConfirmation } from '../ui/confirmation';
 
-type DiscardGuardOptions = {
-  hasChanges: boolean;
-  isSaving: boolean;
-  isExitAllowed: () => boolean;
+export type DiscardGuardProps<Values> = {
+  controller: FormController<Values>;
+  /** Unsaved changes that the form's values do not hold. */
+  hasExternalChanges?: boolean;
   onDiscard?: () => void;
 };
 
-/** Asks before the Close button, the back swipe or Android's Back removes a changed form. */
-export function useDiscardGuard({
-  hasChanges,
-  isSaving,
-  isExitAllowed,
+/**
+ * Asks before the Close button, the back swipe or Android's Back removes a changed form. It is a
+ * component, not a hook, so that its subscriptions do not render the whole form.
+ */
+export function DiscardGuard<Values>({
+  controller,
+  hasExternalChanges = false,
   onDiscard,
-}: DiscardGuardOptions): void {
+}: DiscardGuardProps<Values>): null {
+  const { form, isExitAllowed } = controller;
+  const isSaving = useStore(form.store, (state) => state.isSubmitting);
+  const hasChangedValues = useStore(form.store, (state) => !state.isDefaultValue);
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
 
@@ -35,11 +42,13 @@ export function useDiscardGuard({
   }
 
   // During a save the request is ignored: the save navigates or reports its failure on the form.
-  usePreventRemove(hasChanges || isSaving, ({ data }) => {
+  usePreventRemove(hasChangedValues || hasExternalChanges || isSaving, ({ data }) => {
     if (isExitAllowed()) {
       navigation.dispatch(data.action);
     } else if (!isSaving) {
       void confirmDiscard(data.action);
     }
   });
+
+  return null;
 }
