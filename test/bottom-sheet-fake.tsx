@@ -1,6 +1,7 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
-export { Fragment as BottomSheetModalProvider } from 'react';
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 export { ScrollView as BottomSheetScrollView } from 'react-native';
 
 export function BottomSheetModal({ ref, children }) {
@@ -11,5 +12,5 @@ export function BottomSheetModal({ ref, children }) {
     close: () => setIsPresented(false),
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

@@ -166,7 +166,7 @@ describe('a submitted claim', () => {
 
     await pressButton('Delete claim');
     await pressButton('Delete');
-    await screen.findByText('Claim deleted');
+    await screen.findByText('Deleted the claim');
 
     expect(await listClaimRows(services)).toEqual([]);
     expect(listAllFileNames(services)).toEqual([]);

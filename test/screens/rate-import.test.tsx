@@ -29,9 +29,7 @@ async function importFile(text: string) {
 it('shows what an import will replace', async () => {
   await importFile(buildRateFile(12.34));
 
-  expect(
-    await screen.findByText(/2027-01 \(152 countries\) will be replaced by 2027-04 \(1 country\)/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('In use now: 2027-01 · 152 countries')).toBeOnTheScreen();
 });
 
 it('replaces the table after confirmation', async () => {

@@ -53,3 +53,27 @@ it('leads from an unknown link to the Events tab', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Events' })).toBeOnTheScreen();
 });
+
+it.each(['temporary', 'DocumentPicker'])(
+  'deletes files left in the %s cache directory',
+  async (directoryName) => {
+    const services = await createTestServices();
+    await services.fileStore.writeFile(
+      services.fileStore.getCacheUri(directoryName, 'backup.zip'),
+      'contents',
+    );
+
+    await renderApp('/', services);
+
+    expect(services.fileStore.files.size).toBe(0);
+  },
+);
+
+it('starts when the cache cannot be cleared', async () => {
+  const services = await createTestServices();
+  jest.spyOn(services.fileStore, 'deleteDirectory').mockRejectedValue(new Error('EPERM'));
+
+  await renderApp('/', services);
+
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});

@@ -13,13 +13,5 @@ export function AmountRow({ field, ...rowProps }: TextRowProps): ReactElement {
     }
   }
 
-  return (
-    <TextRow
-      field={field}
-      inputMode="decimal"
-      selectTextOnFocus
-      onBlur={normalizeText}
-      {...rowProps}
-    />
-  );
+  return <TextRow field={field} inputMode="decimal" onBlur={normalizeText} {...rowProps} />;
 }

@@ -15,6 +15,8 @@ type DeleteRecordButtonProps = {
   deleteRecord: () => Promise<unknown>;
   /** From the form's controller, so that leaving shows no discard dialog. */
   allowExit: () => void;
+  /** Must navigate away. Defaults to the previous screen. */
+  onDeleted?: () => void;
 };
 
 /** The header action of an edit form. It asks, deletes the record and closes the form. */
@@ -23,6 +25,7 @@ export function DeleteRecordButton({
   confirmationMessage,
   deleteRecord,
   allowExit,
+  onDeleted = navigateBack,
 }: DeleteRecordButtonProps): ReactElement {
   const requestConfirmation = useConfirmation();
 
@@ -38,8 +41,9 @@ export function DeleteRecordButton({
 
     try {
       await deleteRecord();
+      showToast({ message: `Deleted the ${recordName}` });
       allowExit();
-      navigateBack();
+      onDeleted();
     } catch {
       showToast({ tone: 'danger', message: `Couldn’t delete this ${recordName}. Try again.` });
     }

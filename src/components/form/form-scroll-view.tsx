@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 
 import { ErrorViewsContext } from './field-error';
 
@@ -34,6 +34,9 @@ export function FormScrollView({
 
   useEffect(() => {
     async function scrollToFirstError(content: View): Promise<void> {
+      // While the keyboard closes, KeyboardAwareScrollView sets the offset on every frame.
+      await KeyboardController.dismiss();
+
       const offsets = await Promise.all([...errorViews].map((view) => measureTop(view, content)));
       scrollViewRef.current?.scrollTo({
         y: Math.max(Math.min(...offsets) - ERROR_SCROLL_MARGIN, 0),

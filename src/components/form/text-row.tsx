@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { type FormField, getFieldError } from './field';
 import { FieldError } from './field-error';
 import { Text } from '../ui/text';
 import { TextInput, type TextInputProps } from '../ui/text-input';
+
+/** On Android a right-aligned input captures vertical drags, so the form would not scroll from it. */
+const VALUE_ALIGNMENT = Platform.OS === 'android' ? 'text-left' : 'text-right';
 
 export type TextRowProps = TextInputProps & {
   field: FormField<string>;
@@ -26,7 +29,7 @@ export function TextRow({
     <View>
       <View className="flex-row items-center gap-3 px-4">
         {!isLabelHidden && (
-          <Text aria-hidden color="text-muted" className="max-w-1/2">
+          <Text aria-hidden color="text-muted" className="max-w-1/2 android:min-w-24">
             {label}
           </Text>
         )}
@@ -35,7 +38,7 @@ export function TextRow({
           aria-label={label}
           value={field.state.value}
           onChangeText={field.handleChange}
-          className={`min-h-13 flex-1 font-medium text-input ${isLabelHidden ? '' : 'text-right'}`}
+          className={`min-h-13 flex-1 font-medium text-input ${isLabelHidden ? '' : VALUE_ALIGNMENT}`}
           {...inputProps}
         />
       </View>

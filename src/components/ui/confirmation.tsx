@@ -6,7 +6,7 @@ import { useRequiredContext } from '@/lib/required-context';
 import { Button } from './button';
 import { Text } from './text';
 
-export type ConfirmationOptions = {
+type ConfirmationOptions = {
   title: string;
   /** Names what will be lost. */
   message: string;

@@ -14,6 +14,7 @@ import { useAndroidBack } from '@/lib/use-android-back';
 
 import { IconButton } from './icon-button';
 import { GUTTER, useBottomPadding } from './screen';
+import { useSheetRegistration } from './sheet-provider';
 import { Text } from './text';
 
 type SheetProps = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
@@ -56,6 +57,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   }, [isOpen]);
 
   useAndroidBack(isOpen, onClose);
+  useSheetRegistration(isOpen);
 
   return (
     <BottomSheetModal

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
@@ -97,6 +97,11 @@ function ToastContainer(props: MessageComponentProps): ReactElement {
 export function showToast(options: ToastOptions): void {
   const { message, description, action } = options;
   const isBrief = description === undefined && action === undefined;
+
+  // The keyboard would cover the action.
+  if (action) {
+    Keyboard.dismiss();
+  }
 
   AccessibilityInfo.announceForAccessibility(`${message}. ${description ?? ''}`);
   showMessage({

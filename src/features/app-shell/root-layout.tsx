@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -7,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ConfirmationProvider } from '@/components/ui/confirmation';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { ThemeColorProvider, useThemeColor } from '@/components/ui/theme';
 import { ToastHost } from '@/components/ui/toast';
 import { createQueryClient } from '@/lib/query-client';
@@ -17,7 +17,13 @@ import { StartupGate } from './startup-gate';
 function RootStack(): ReactElement {
   const backgroundColor = useThemeColor('background');
 
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+      <Stack.Screen name="(tabs)" />
+      {/* From iOS 26 the back swipe covers the whole screen, where it competes with paging. */}
+      <Stack.Screen name="receipts" options={{ fullScreenGestureEnabled: false }} />
+    </Stack>
+  );
 }
 
 export function RootLayout(): ReactElement {
@@ -32,10 +38,10 @@ export function RootLayout(): ReactElement {
             <StartupGate>
               <TodayProvider>
                 <ConfirmationProvider>
-                  <BottomSheetModalProvider>
+                  <SheetProvider>
                     <RootStack />
-                    <ToastHost />
-                  </BottomSheetModalProvider>
+                  </SheetProvider>
+                  <ToastHost />
                 </ConfirmationProvider>
               </TodayProvider>
             </StartupGate>

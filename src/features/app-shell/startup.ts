@@ -9,10 +9,11 @@ import { clearTemporaryFiles } from '@/lib/temporary-files';
 export async function runStartupTasks(services: Services): Promise<void> {
   applyStoredAppearance(services.flagStore);
 
+  // This comes first, because it can free the space that a migration needs.
+  await clearTemporaryFiles(services.fileStore);
   await migrateDatabase(services.database);
   await installBuiltInRates(services.database);
   await recoverInterruptedWork(services);
-  await clearTemporaryFiles(services.fileStore);
 
   // The iOS Keychain keeps items after an uninstall, and a new install must not inherit the key.
   if (services.flagStore.getFlag('onboardedAt') === null) {

@@ -1,5 +1,6 @@
 import { installBuiltInRates } from '@/features/rates/built-in-rates';
 import { findUnreferencedFileNames } from '@/features/receipts/queries';
+import { clearReadings } from '@/features/receipts/reading-store';
 import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { Timestamp } from '@/lib/calendar-date';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
@@ -49,8 +50,10 @@ async function finishRestore(
   { database, flagStore, clock }: Services,
   exportedAt: Timestamp,
 ): Promise<void> {
-  // A draft refers to events, claims and receipts that have been replaced.
+  // A draft and the readings since launch refer to records that have been replaced.
   flagStore.deleteFlag('claimFormDraft');
+  clearReadings();
+
   flagStore.setFlag('backupExportedAt', exportedAt);
   if (flagStore.getFlag('onboardedAt') === null) {
     flagStore.setFlag('onboardedAt', clock.getNow().toISOString());

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { TabHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { useRefreshPriority } from '@/lib/query-client';
 import { Screen } from '@/components/ui/screen';
+import { useRefreshPriority } from '@/lib/query-client';
 
 import { ClaimList } from './claim-list';
 import { useClaimListStore } from './list-store';

@@ -15,8 +15,11 @@ import { useToday } from '@/lib/today';
 
 import type { EventDates } from './event-dates';
 import {
+  deleteEvent,
+  type EventDependents,
   type EventInput,
   type ExcludedDatesUpdate,
+  getEventDependents,
   saveEvent,
   updateExcludedDates,
 } from './mutations';
@@ -98,6 +101,21 @@ export function useSaveEvent(eventId: string | null): UseMutationResult<string, 
   const services = useServices();
 
   return useMutation({ mutationFn: (input) => saveEvent(services, eventId, input) });
+}
+
+export function useEventDependents(eventId: string): UseQueryResult<EventDependents> {
+  const { database } = useServices();
+
+  return useQuery({
+    queryKey: ['events', 'dependents', eventId],
+    queryFn: () => getEventDependents(database, eventId),
+  });
+}
+
+export function useDeleteEvent(eventId: string): UseMutationResult<void, Error, void> {
+  const services = useServices();
+
+  return useMutation({ mutationFn: () => deleteEvent(services, eventId) });
 }
 
 export function useUpdateExcludedDates(

@@ -10,11 +10,11 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { TabHeader } from '@/components/ui/header';
-import { useRefreshPriority } from '@/lib/query-client';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { SectionList } from '@/components/ui/section-list';
 import { CardSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { loadNextPage } from '@/lib/paged-query';
+import { useRefreshPriority } from '@/lib/query-client';
 
 import { formatDistance } from './distance';
 import { useJourneyList, useDistanceByMonth, useTaxYearSummary } from './hooks';

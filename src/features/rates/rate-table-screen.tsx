@@ -18,7 +18,8 @@ import { getUserMessage } from '@/lib/user-error';
 import { useRateTableSummary } from './hooks';
 import type { RateTableSummary } from './queries';
 import { RateBadge } from './rate-badge';
-import { useReplaceRateTable } from './use-replace-rate-table';
+import { ReplaceTableSheet } from './replace-table-sheet';
+import { useTableReplacement } from './use-table-replacement';
 
 const TITLE = 'Rate table';
 
@@ -37,7 +38,8 @@ const EXAMPLE_FILE = JSON.stringify(
 );
 
 function RateTableDetail({ summary }: { summary: RateTableSummary }): ReactElement {
-  const { mutate: replaceTable, isPending, error } = useReplaceRateTable(summary);
+  const { replacement, isBusy, error, loadReplacement, confirmReplacement, cancelReplacement } =
+    useTableReplacement();
 
   return (
     <Screen>
@@ -87,17 +89,24 @@ function RateTableDetail({ summary }: { summary: RateTableSummary }): ReactEleme
         <Button
           label="Import a rate file"
           icon={FileUp}
-          isBusy={isPending}
-          onPress={() => replaceTable('file')}
+          isBusy={isBusy}
+          onPress={() => loadReplacement('file')}
         />
         {!summary.isBuiltIn && (
           <Button
             label="Restore the built-in table"
             variant="surface"
-            onPress={() => replaceTable('builtIn')}
+            onPress={() => loadReplacement('builtIn')}
           />
         )}
       </ScreenFooter>
+
+      <ReplaceTableSheet
+        current={summary}
+        replacement={replacement}
+        onConfirm={confirmReplacement}
+        onClose={cancelReplacement}
+      />
     </Screen>
   );
 }

@@ -23,6 +23,10 @@ export const INTERRUPTED_READING: ReadingResult = {
 /** The readings since launch. One can start before its receipt has a row, and outlive its form. */
 export const useReadingStore = create<ReadingsByReceiptId>(() => ({}));
 
+export function clearReadings(): void {
+  useReadingStore.setState({}, true);
+}
+
 export function applyReadings(
   receipts: ReceiptRecord[],
   readings: ReadingsByReceiptId,

@@ -17,12 +17,14 @@ function describeTotal(totalHundredths: number, currency: string | null): Readin
     return { title, detail: POUNDS_PROMPT };
   }
 
-  const worthPence = convertToPence(totalHundredths, currency);
+  const convertedPence = convertToPence(totalHundredths, currency);
 
   return {
     title: formatForeignAmount(totalHundredths, currency),
     detail:
-      worthPence === null ? POUNDS_PROMPT : `About ${formatPence(worthPence)}. ${POUNDS_PROMPT}`,
+      convertedPence === null
+        ? POUNDS_PROMPT
+        : `About ${formatPence(convertedPence)}. ${POUNDS_PROMPT}`,
   };
 }
 

@@ -7,7 +7,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const deviceConnectivity: Services['connectivity'] = {
   async isOffline() {
-    const { isConnected } = await NetInfo.fetch();
+    // fetch() returns a cached state, which misses changes while iOS has the app in the background.
+    const { isConnected } = await NetInfo.refresh();
     return isConnected === false;
   },
 };

@@ -51,7 +51,7 @@ export function renderValues(layout: 'tiles' | 'lines', values: readonly Labelle
 }
 
 export function renderValueSection({ title, values }: ValueSection): Html {
-  return html`<section class="unbroken">
+  return html`<section class="avoid-page-break">
     <h2>${title}</h2>
     ${renderValues('lines', values)}
   </section>`;

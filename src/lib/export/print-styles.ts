@@ -49,7 +49,7 @@ export const PRINT_STYLES: Html = {
     .muted { color: ${COLORS.muted}; }
     .warning { font-weight: 700; color: ${COLORS.warning}; }
     .note { margin-top: 6px; color: ${COLORS.muted}; }
-    .unbroken { break-inside: avoid; }
+    .avoid-page-break { break-inside: avoid; }
     .page { break-before: page; }
     .page > h2:first-child { margin-top: 0; }
 

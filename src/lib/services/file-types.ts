@@ -42,7 +42,7 @@ export type ImageResizer = {
   ) => Promise<ImageSize & { uri: string }>;
 };
 
-export type DocumentPickResult =
+type DocumentPickResult =
   { outcome: 'picked'; uri: string; name: string } | { outcome: 'cancelled' };
 
 export type DocumentPicker = {

@@ -38,7 +38,7 @@ export function AmountEntry({ field, autoFocus, hint }: AmountEntryProps): React
         <Text aria-hidden size="title" weight="semibold" color="text-muted">
           {text.includes('£') ? null : '£'}
         </Text>
-        {/* The invisible copy sizes the input. The overhang holds a new digit until the next render. */}
+        {/* The invisible copy sizes the input. The negative right inset holds a new digit until the next render. */}
         <View className="shrink">
           <Text
             aria-hidden

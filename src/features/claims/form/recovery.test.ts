@@ -15,7 +15,7 @@ function writeReceiptFile({ fileStore }, fileName: string) {
   return fileStore.writeFile(getReceiptUri(fileStore, fileName), 'image');
 }
 
-async function listFileNamesAfterSweep({ fileStore }) {
+async function listFileNamesAfterCleanup({ fileStore }) {
   await jest.runAllTimersAsync();
   return fileStore.listFileNames(getReceiptsDirectoryUri(fileStore));
 }
@@ -57,7 +57,7 @@ it('deletes only the files that no row and no draft names', async () => {
   await recoverInterruptedWork(services);
 
   const savedFileNames = savedReceipts.map((receipt) => receipt.fileName);
-  expect(await listFileNamesAfterSweep(services)).toEqual([...savedFileNames, 'draft.jpg']);
+  expect(await listFileNamesAfterCleanup(services)).toEqual([...savedFileNames, 'draft.jpg']);
 });
 
 it('keeps a file that is written after start-up and has no row yet', async () => {
@@ -67,7 +67,7 @@ it('keeps a file that is written after start-up and has no row yet', async () =>
 
   await writeReceiptFile(services, 'captured.jpg');
 
-  expect(await listFileNamesAfterSweep(services)).toEqual(['captured.jpg']);
+  expect(await listFileNamesAfterCleanup(services)).toEqual(['captured.jpg']);
 });
 
 it('deletes nothing when the rows cannot be read', async () => {
@@ -77,7 +77,7 @@ it('deletes nothing when the rows cannot be read', async () => {
 
   await recoverInterruptedWork(services);
 
-  expect(await listFileNamesAfterSweep(services)).toEqual(['saved.jpg']);
+  expect(await listFileNamesAfterCleanup(services)).toEqual(['saved.jpg']);
 });
 
 it.each([[[]], [[['claimFormDraft', '{"claimId":']]]])(

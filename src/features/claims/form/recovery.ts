@@ -1,4 +1,4 @@
-import { scheduleFileSweep } from '@/features/receipts/file-sweep';
+import { scheduleFileCleanup } from '@/features/receipts/file-cleanup';
 import { failPendingReadings } from '@/features/receipts/queries';
 import type { Services } from '@/lib/services/types';
 
@@ -19,7 +19,7 @@ export async function recoverInterruptedWork(services: Services): Promise<void> 
   // A failed step must not keep the user from their records, and the next launch repeats it.
   await Promise.allSettled([
     failPendingReadings(database),
-    scheduleFileSweep(services, draftFileNames),
+    scheduleFileCleanup(services, draftFileNames),
     ...staleDirectories.map((name) => fileStore.deleteDirectory(fileStore.getCacheUri(name))),
   ]);
 }

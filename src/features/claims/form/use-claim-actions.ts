@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui/toast';
 import { closeReceiptEdits, getReceiptEdits } from '@/features/receipts/receipt-edits';
 import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
+import { groupByMonth } from '@/components/month-sections';
 import { StackHeader } from '@/components/ui/header';
 import { RecordLoader } from '@/components/ui/record-loader';
 import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { SectionList } from '@/components/ui/section-list';
-import { groupByMonth } from '@/components/month-sections';
 import { getRateOnDate } from '@/features/events/allowance';
 import { listEventDates } from '@/features/events/event-dates';
 import { useEventSummary, useUpdateExcludedDates } from '@/features/events/hooks';

@@ -13,7 +13,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RecordLoader } from '@/components/ui/record-loader';
-import { useRefreshPriority } from '@/lib/query-client';
 import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SectionList } from '@/components/ui/section-list';
@@ -24,6 +23,7 @@ import { useEventClaimSections } from '@/features/claims/use-event-claim-section
 import { useEventSummary } from '@/features/events/hooks';
 import { EventJourneys } from '@/features/mileage/event-journeys';
 import { loadNextPage, type PagedQuery } from '@/lib/paged-query';
+import { useRefreshPriority } from '@/lib/query-client';
 
 import { EventFigures } from './event-figures';
 

@@ -10,7 +10,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Fab, FAB_CLEARANCE } from '@/components/ui/fab';
 import { TabHeader } from '@/components/ui/header';
-import { useRefreshPriority } from '@/lib/query-client';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { type ListSection, SectionList } from '@/components/ui/section-list';
 import { CardSkeleton } from '@/components/ui/skeleton';
@@ -19,6 +18,7 @@ import { useFinishedEvents, useUnfinishedEvents } from '@/features/events/hooks'
 import type { EventSummary } from '@/features/events/queries';
 import type { CalendarDate } from '@/lib/calendar-date';
 import { loadNextPage } from '@/lib/paged-query';
+import { useRefreshPriority } from '@/lib/query-client';
 import { useToday } from '@/lib/today';
 
 import { EventCard } from './event-card';

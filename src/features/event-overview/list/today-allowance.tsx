@@ -35,7 +35,7 @@ export function TodayAllowance({ event, todayRemainingPence }: TodayAllowancePro
         </View>
       </View>
 
-      {/* The figure takes the spare width, so the button grows only when it wraps to its own line. */}
+      {/* The figure takes the remaining width, so the button grows only when it wraps to its own line. */}
       <Button
         label="Add claim"
         aria-label={`Add claim to ${event.name}`}

@@ -1,47 +1,32 @@
-import { useMutation } from '@tanstack/react-query';
-import Trash from 'lucide-react-native/icons/trash';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useConfirmation } from '@/components/ui/confirmation';
-import { IconButton } from '@/components/ui/icon-button';
-import { showToast } from '@/components/ui/toast';
-import type { EventRecord } from '@/lib/database/schema/events';
-import { useServices } from '@/lib/services/context';
+import { DeleteRecordButton } from '@/components/form/delete-record-button';
 import { useToday } from '@/lib/today';
 
 import { getDeletionMessage } from './deletion-message';
-import { deleteEvent, getEventDependents } from '../mutations';
+import { useDeleteEvent, useEventDependents } from '../hooks';
 
-type DeleteEventButtonProps = { event: EventRecord; onDeleted: () => void };
+type DeleteEventButtonProps = { eventId: string; allowExit: () => void };
 
-export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps): ReactElement {
-  const services = useServices();
+export function DeleteEventButton({
+  eventId,
+  allowExit,
+}: DeleteEventButtonProps): ReactElement | null {
   const today = useToday();
-  const requestConfirmation = useConfirmation();
-
-  const { mutate: confirmDeletion } = useMutation({
-    async mutationFn() {
-      const isConfirmed = await requestConfirmation({
-        title: 'Delete this event?',
-        message: getDeletionMessage(await getEventDependents(services.database, event.id), today),
-        confirmLabel: 'Delete',
-      });
-
-      if (isConfirmed) {
-        await deleteEvent(services, event.id);
-        showToast({ message: 'Event deleted' });
-        onDeleted();
-      }
-    },
-    onError: () => showToast({ tone: 'danger', message: 'Couldn’t delete the event. Try again.' }),
-  });
+  const { data: dependents } = useEventDependents(eventId);
+  const { mutateAsync: deleteEvent } = useDeleteEvent(eventId);
+  if (!dependents) {
+    return null;
+  }
 
   return (
-    <IconButton
-      icon={Trash}
-      label="Delete event"
-      color="danger"
-      onPress={() => confirmDeletion()}
+    <DeleteRecordButton
+      recordName="event"
+      confirmationMessage={getDeletionMessage(dependents, today)}
+      deleteRecord={deleteEvent}
+      allowExit={allowExit}
+      onDeleted={() => router.dismissTo('/')}
     />
   );
 }

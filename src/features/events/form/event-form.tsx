@@ -1,5 +1,4 @@
 import { useStore } from '@tanstack/react-form';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -55,17 +54,14 @@ export function EventForm({
   const { form } = controller;
   const values = useStore(form.store, (state) => state.values);
 
-  function returnToEvents(): void {
-    controller.allowExit();
-    router.dismissTo('/');
-  }
-
   return (
     <FormScreen
       controller={controller}
       title={title}
       saveLabel="Save event"
-      headerAction={event && <DeleteEventButton event={event} onDeleted={returnToEvents} />}
+      headerAction={
+        event && <DeleteEventButton eventId={event.id} allowExit={controller.allowExit} />
+      }
     >
       <SectionHeader title="Name" isFirst />
       <RowGroup>

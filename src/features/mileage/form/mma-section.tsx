@@ -33,7 +33,6 @@ function MilesRow({ form, autofill }: MilesRowProps): ReactElement {
               accessory={isAutofilled && <Badge label="As last time" tone="info" />}
               placeholder="0.0"
               inputMode="decimal"
-              selectTextOnFocus
             />
           );
         }}

@@ -5,7 +5,7 @@ import { findUnreferencedFileNames } from './queries';
 import { deleteReceiptFiles } from './receipt-files';
 
 /** Lets the first screen's queries use the database connection first. */
-const SWEEP_DELAY_MS = 3000;
+const CLEANUP_DELAY_MS = 3000;
 
 /** Keeps each statement short, because a screen's query waits for the one in progress. */
 const FILES_PER_BATCH = 500;
@@ -24,7 +24,7 @@ async function deleteUnreferencedFiles(
  * Lists the receipt files now, and later deletes those that no row names. Await this before the
  * first screen: a capture or a restore writes files before their rows, and they must not be listed.
  */
-export async function scheduleFileSweep(
+export async function scheduleFileCleanup(
   services: Services,
   retainedFileNames: string[],
 ): Promise<void> {
@@ -33,10 +33,10 @@ export async function scheduleFileSweep(
   const candidates = fileNames.filter((fileName) => !retainedFileNames.includes(fileName));
 
   if (candidates.length > 0) {
-    // A sweep that fails leaves only spare files, which the next launch lists again.
+    // A clean-up that fails leaves only unreferenced files, which the next launch lists again.
     setTimeout(
       () => void Promise.allSettled([deleteUnreferencedFiles(services, candidates)]),
-      SWEEP_DELAY_MS,
+      CLEANUP_DELAY_MS,
     );
   }
 }
