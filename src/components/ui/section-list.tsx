@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { RowGroupCell } from './card';
+import { ListCell } from './list-cell';
 import { GUTTER } from './screen';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
 
@@ -96,6 +97,7 @@ export function SectionList<Row>({
       data={items}
       initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
