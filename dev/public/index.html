@@ -36,7 +36,11 @@
          covered list would measure every row as 0 high and load all of its pages. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+      }
+      /* A phone does not draw an inactive tab. The browser only moves it behind the active one. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
       }
     </style>
   </head>

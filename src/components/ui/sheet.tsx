@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,8 +38,7 @@ function SheetHandle(): ReactElement {
   return <View className="mt-2 h-1 w-9 self-center rounded-full bg-divider" />;
 }
 
-/** A bottom sheet that fits its content. Put text entry on a screen, not in a sheet. */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
+function SheetModal({ isOpen, title, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -92,4 +91,15 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet that fits its content. Put text entry on a screen, not in a sheet. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  // A form has several sheets, and each is mounted only when it first opens.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isOpen && !hasOpened) {
+    setHasOpened(true);
+  }
+
+  return hasOpened ? <SheetModal {...props} /> : null;
 }

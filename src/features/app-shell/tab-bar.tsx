@@ -10,6 +10,8 @@ import { Icon } from '@/components/ui/icon';
 import { MAX_DISPLAY_FONT_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
+import { TabPreloader } from './tab-preloader';
+
 export const TABS = [
   { routeName: 'index', label: 'Events', icon: CalendarRange },
   { routeName: 'claims', label: 'Claims', icon: ReceiptText },
@@ -68,6 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           navigation={navigation}
         />
       ))}
+      <TabPreloader navigation={navigation} />
     </View>
   );
 }
