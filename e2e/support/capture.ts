@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { openApp, type OpenAppOptions, test } from './app';
 import { getVisibleText } from './controls';
+import { waitForIdle } from './idle';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 
@@ -52,6 +53,8 @@ async function saveStableScreenshot(page: Page, path: string) {
 
 /** Saves the current screen in both themes at both sizes, and checks its names and contrast. */
 export async function captureScreen(page: Page, name: string) {
+  await waitForIdle(page);
+
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
 

@@ -31,7 +31,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center px-4 pt-8 pb-16">
+    <View className="grow items-center justify-center px-4 pt-12 pb-16">
       <Card aria-hidden className="w-52 gap-3.5" style={ILLUSTRATION_CARD_STYLE}>
         <View className="flex-row items-center gap-3">
           <IconTile icon={icon} tone={tone} />
