@@ -110,3 +110,10 @@ test('event deletion dialog', async ({ page }) => {
 
   await captureScreen(page, 'event-form-delete');
 });
+
+test('event picker', async ({ page }) => {
+  await openApp(page, '/claims/new', sample);
+  await openPicker(page, 'Event');
+
+  await captureScreen(page, 'event-picker');
+});

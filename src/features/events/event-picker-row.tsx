@@ -35,15 +35,18 @@ function EventOptions({ selectedEventId, onSelect }: EventOptionsProps): ReactEl
   return (
     <SectionList
       sections={[{ key: 'events', rows: query.data ?? [] }]}
+      layout="spaced"
       getRowKey={(event) => event.id}
       renderRow={(event) => (
-        <OptionRow
-          title={event.name}
-          subtitle={formatCountryAndDates(event, today)}
-          leading={<CountryFlag countryCode={event.countryCode} size={40} />}
-          isSelected={event.id === selectedEventId}
-          onPress={() => onSelect(event.id)}
-        />
+        <RowGroup>
+          <OptionRow
+            title={event.name}
+            subtitle={formatCountryAndDates(event, today)}
+            leading={<CountryFlag countryCode={event.countryCode} size={40} />}
+            isSelected={event.id === selectedEventId}
+            onPress={() => onSelect(event.id)}
+          />
+        </RowGroup>
       )}
       header={
         <View className="pb-3">
