@@ -8,5 +8,5 @@ module.exports = {
   icon: undefined,
   android: { package: expo.android.package },
   plugins: [],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };
