@@ -100,7 +100,6 @@ export function VehicleRows({ form, vehicles }: VehicleRowsProps): ReactElement 
             label="MMA per mile"
             placeholder="Pence"
             inputMode="decimal"
-            selectTextOnFocus
             onBlur={normalizeRateText}
           />
         )}
