@@ -10,7 +10,7 @@ export type ReadingResult = Pick<
   'aiState' | 'aiTotalHundredths' | 'aiCurrency' | 'aiFailureReason'
 >;
 
-const EMPTY_RESULT: ReadingResult = {
+export const NO_READING: ReadingResult = {
   aiState: 'none',
   aiTotalHundredths: null,
   aiCurrency: null,
@@ -37,7 +37,7 @@ export async function readReceipt(services: Services, imageUri: string): Promise
   try {
     const reader = await createPermittedReader(services);
     if (reader === null) {
-      return EMPTY_RESULT;
+      return NO_READING;
     }
     if (await services.connectivity.isOffline()) {
       throw new ReaderError('offline');
@@ -45,13 +45,13 @@ export async function readReceipt(services: Services, imageUri: string): Promise
 
     const { total, currency } = await reader.read(imageUri);
     return {
-      ...EMPTY_RESULT,
+      ...NO_READING,
       aiState: 'done',
       aiTotalHundredths: Math.round(total * 100),
       aiCurrency: currency,
     };
   } catch (error) {
     const aiFailureReason = error instanceof ReaderError ? error.reason : 'unreadable';
-    return { ...EMPTY_RESULT, aiState: 'failed', aiFailureReason };
+    return { ...NO_READING, aiState: 'failed', aiFailureReason };
   }
 }

@@ -1,12 +1,11 @@
 import { MAX_RECEIPTS_PER_CLAIM } from '@/config/limits';
+import { NO_READING } from '@/features/receipt-reading/read-receipt';
 import { formatCount } from '@/lib/count-format';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 import { createImageError, prepareReceiptImage } from '@/lib/receipt-image';
 import { getReceiptUri } from '@/lib/receipt-uri';
 import type { Services } from '@/lib/services/types';
 import { getUserMessage } from '@/lib/user-error';
-
-import { NO_READING } from './reading-store';
 
 export type CaptureFailure = { title: string; message: string };
 

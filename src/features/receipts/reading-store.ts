@@ -1,16 +1,9 @@
 import { create } from 'zustand';
 
-import type { ReadingResult } from '@/features/receipt-reading/read-receipt';
+import { NO_READING, type ReadingResult } from '@/features/receipt-reading/read-receipt';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 
 type ReadingsByReceiptId = Record<string, ReadingResult>;
-
-export const NO_READING: ReadingResult = {
-  aiState: 'none',
-  aiTotalHundredths: null,
-  aiCurrency: null,
-  aiFailureReason: null,
-};
 
 export const PENDING_READING: ReadingResult = { ...NO_READING, aiState: 'pending' };
 
