@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -13,9 +12,11 @@ import { TabHeader } from '@/components/ui/header';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { SectionList } from '@/components/ui/section-list';
 import { CardSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
+import type { CalendarDate } from '@/lib/calendar-date';
 import { loadNextPage } from '@/lib/paged-query';
 import { useRefreshPriority } from '@/lib/query-client';
 
+import { AddJourneyButton } from './add-journey-button';
 import { formatDistance } from './distance';
 import { useJourneyList, useDistanceByMonth, useTaxYearSummary } from './hooks';
 import { JourneyRow } from './journey-row';
@@ -28,19 +29,20 @@ import { UnpaidMmaNotice } from './unpaid-mma-notice';
 
 const QUERY_KEYS = [['mileage']];
 
-function TaxYearOverview({ summary }: { summary: TaxYearSummary }): ReactElement {
+type TaxYearOverviewProps = { summary: TaxYearSummary; latestJourneyDate?: CalendarDate };
+
+function TaxYearOverview({ summary, latestJourneyDate }: TaxYearOverviewProps): ReactElement {
   const { taxYear } = summary;
 
   return (
     <View className="gap-3">
       <SummaryCard relief={summary} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Add journey"
-          icon={Plus}
+        <AddJourneyButton
+          taxYear={taxYear}
+          latestJourneyDate={latestJourneyDate}
           size="medium"
           className="grow"
-          onPress={() => router.navigate('/journeys/new')}
         />
         <Button
           label="Export log"
@@ -90,7 +92,12 @@ function TaxYearContent({ taxYear }: { taxYear: TaxYear }): ReactElement {
       )}
       getRowKey={(journey) => journey.id}
       renderRow={(journey) => <JourneyRow journey={journey} />}
-      header={<TaxYearOverview summary={summaryQuery.data} />}
+      header={
+        <TaxYearOverview
+          summary={summaryQuery.data}
+          latestJourneyDate={journeysQuery.data[0]?.date}
+        />
+      }
       emptyState={
         <EmptyState
           icon={Route}

@@ -1,13 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
-import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactElement } from 'react';
 
 import { type ShareOption, ShareOptions } from '@/components/share-options';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
 import { RecordLoader } from '@/components/ui/record-loader';
@@ -22,6 +20,7 @@ import { createLogCsv, createLogPdf, createLogText } from './log-files';
 import { LogOverview } from './log-overview';
 import { MissingPostcodeRow } from './missing-postcode-row';
 import type { MileageLog } from './queries';
+import { AddJourneyButton } from '../add-journey-button';
 import { hasMissingPostcode } from '../postcode';
 import { getTaxYear, getTaxYearRange, parseTaxYear, type TaxYear } from '../tax-year';
 
@@ -54,7 +53,7 @@ function EmptyLog({ taxYear }: { taxYear: TaxYear }): ReactElement {
         title="Nothing to export yet"
         message={`You have no journeys from ${formatDocumentPeriod(getTaxYearRange(taxYear))}. Add one, or go back and choose another year.`}
       >
-        <Button label="Add journey" icon={Plus} onPress={() => router.navigate('/journeys/new')} />
+        <AddJourneyButton taxYear={taxYear} />
       </EmptyState>
     </ScreenScrollView>
   );

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 
 import { RecordLoader } from '@/components/ui/record-loader';
+import type { CalendarDate } from '@/lib/calendar-date';
 
 import { useJourneyFormData } from './hooks';
 import type { JourneyFormMode } from './initial-values';
@@ -13,24 +15,33 @@ const TITLES: Record<JourneyFormMode, string> = {
   edit: 'Edit journey',
 };
 
-type JourneyFormLoaderProps = { mode: JourneyFormMode; journeyId: string | undefined };
+type JourneyFormLoaderProps = {
+  mode: JourneyFormMode;
+  journeyId: string | undefined;
+  initialDate?: CalendarDate;
+};
 
-function JourneyFormLoader({ mode, journeyId }: JourneyFormLoaderProps): ReactElement {
+function JourneyFormLoader({ mode, journeyId, initialDate }: JourneyFormLoaderProps): ReactElement {
   return (
     <RecordLoader query={useJourneyFormData(journeyId)} title={TITLES[mode]} recordName="journey">
-      {(data) => <JourneyForm mode={mode} title={TITLES[mode]} data={data} />}
+      {(data) => (
+        <JourneyForm mode={mode} title={TITLES[mode]} data={data} initialDate={initialDate} />
+      )}
     </RecordLoader>
   );
 }
 
+type NewJourneyParameters = { repeatOf?: string; returnOf?: string; date?: string };
+
 /** `repeatOf` and `returnOf` are the id of a journey from which the form starts. */
 export function NewJourneyScreen(): ReactElement {
-  const { repeatOf, returnOf } = useLocalSearchParams<{ repeatOf?: string; returnOf?: string }>();
+  const { repeatOf, returnOf, date } = useLocalSearchParams<NewJourneyParameters>();
 
   return (
     <JourneyFormLoader
       mode={returnOf === undefined ? 'create' : 'createReturn'}
       journeyId={returnOf ?? repeatOf}
+      initialDate={z.iso.date().safeParse(date).data}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useFormController } from '@/components/form/use-form-controller';
 import { RowGroup } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { showToast } from '@/components/ui/toast';
+import type { CalendarDate } from '@/lib/calendar-date';
 import { navigateBack } from '@/lib/navigation';
 import { useToday } from '@/lib/today';
 
@@ -20,7 +21,13 @@ import { useMilesAutofill } from './use-miles-autofill';
 import { selectTaxYear } from '../selected-tax-year';
 import { getTaxYear } from '../tax-year';
 
-type JourneyFormProps = { mode: JourneyFormMode; title: string; data: JourneyFormData };
+type JourneyFormProps = {
+  mode: JourneyFormMode;
+  title: string;
+  data: JourneyFormData;
+  /** The date of a new journey. The default is today. */
+  initialDate?: CalendarDate;
+};
 
 function closeAfterSave({ journey, returnDate }: JourneySubmission): void {
   selectTaxYear(getTaxYear(journey.date));
@@ -28,13 +35,13 @@ function closeAfterSave({ journey, returnDate }: JourneySubmission): void {
   navigateBack();
 }
 
-export function JourneyForm({ mode, title, data }: JourneyFormProps): ReactElement {
+export function JourneyForm({ mode, title, data, initialDate }: JourneyFormProps): ReactElement {
   const today = useToday();
   const isNewJourney = mode !== 'edit';
   const editedJourney = isNewJourney ? undefined : data.journey;
 
   // Computed once, so that a new vehicle or midnight does not reset the form.
-  const [defaultValues] = useState(() => getInitialValues(mode, data, today));
+  const [defaultValues] = useState(() => getInitialValues(mode, data, initialDate ?? today));
   const controller = useFormController({
     defaultValues,
     schema: journeySchema,
