@@ -18,6 +18,7 @@ import { getUserMessage } from '@/lib/user-error';
 import { BackupContentsCard } from './backup-contents-card';
 import { exportBackup, type ExportResult } from './export-backup';
 import { MissingImagesNotice } from './missing-images-notice';
+import { SaveConfirmationCard } from './save-confirmation-card';
 import { StageProgress } from './stage-progress';
 import { EXPORT_STAGES } from './stages';
 import { useStagedTask } from './use-staged-task';
@@ -29,9 +30,15 @@ type BackupOverviewProps = {
   result: ExportResult | undefined;
   error: Error | null;
   onExport: () => void;
+  onAnswered: () => void;
 };
 
-function BackupOverview({ result, error, onExport }: BackupOverviewProps): ReactElement {
+function BackupOverview({
+  result,
+  error,
+  onExport,
+  onAnswered,
+}: BackupOverviewProps): ReactElement {
   return (
     <>
       <ScreenScrollView>
@@ -42,6 +49,9 @@ function BackupOverview({ result, error, onExport }: BackupOverviewProps): React
               title="Couldn’t export the backup"
               message={getUserMessage(error, FAILURE_MESSAGE)}
             />
+          )}
+          {result && (
+            <SaveConfirmationCard exportedAt={result.exportedAt} onAnswered={onAnswered} />
           )}
           {result && <MissingImagesNotice count={result.missingImageCount} />}
           <BackupContentsCard />
@@ -71,7 +81,7 @@ function BackupOverview({ result, error, onExport }: BackupOverviewProps): React
 
 export function BackupScreen(): ReactElement {
   const services = useServices();
-  const { start, stage, result, error } = useStagedTask((reportStage) =>
+  const { start, reset, stage, result, error } = useStagedTask((reportStage) =>
     exportBackup(services, reportStage),
   );
 
@@ -79,7 +89,7 @@ export function BackupScreen(): ReactElement {
     <Screen>
       <StackHeader title="Backup and restore" />
       {stage === null ? (
-        <BackupOverview result={result} error={error} onExport={() => start()} />
+        <BackupOverview result={result} error={error} onExport={() => start()} onAnswered={reset} />
       ) : (
         <StageProgress title="Making your backup" stages={EXPORT_STAGES} currentStage={stage} />
       )}

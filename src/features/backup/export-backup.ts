@@ -1,4 +1,4 @@
-import { getLocalDate } from '@/lib/calendar-date';
+import { getLocalDate, type Timestamp } from '@/lib/calendar-date';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 import { createExportFile, type ExportFile } from '@/lib/export/export-file';
 import { getReceiptUri } from '@/lib/receipt-uri';
@@ -19,7 +19,7 @@ import { readTables } from './queries';
 import { runInBatches } from './run-in-batches';
 import type { ReportStage } from './stages';
 
-export type ExportResult = { missingImageCount: number };
+export type ExportResult = { exportedAt: Timestamp; missingImageCount: number };
 
 function getStagingUri(fileStore: FileStore, ...pathSegments: string[]): string {
   return getTemporaryUri(fileStore, 'backup-staging', ...pathSegments);
@@ -85,7 +85,7 @@ export async function exportBackup(
   services: Services,
   reportStage: ReportStage,
 ): Promise<ExportResult> {
-  const { database, fileStore, shareSheet, flagStore, clock } = services;
+  const { database, fileStore, shareSheet, clock } = services;
   const exportedAt = clock.getNow().toISOString();
 
   reportStage('readingRecords');
@@ -94,7 +94,6 @@ export async function exportBackup(
   const archive = await writeArchive(services, { exportedAt, tables, images }, reportStage);
 
   await shareSheet.shareFile(archive.uri, archive.mimeType);
-  flagStore.setFlag('backupExportedAt', exportedAt);
 
-  return { missingImageCount: tables.receipts.length - images.length };
+  return { exportedAt, missingImageCount: tables.receipts.length - images.length };
 }

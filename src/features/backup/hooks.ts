@@ -16,7 +16,6 @@ export function useRecordCounts(): UseQueryResult<RecordCounts> {
   return useQuery({ queryKey: ['backup', 'counts'], queryFn: () => countStoredRecords(database) });
 }
 
-/** Says "export", never "saved": the share sheet does not report whether the user cancelled. */
 export function useLastExportText(): string {
   const exportedAt = useFlag('backupExportedAt');
 
