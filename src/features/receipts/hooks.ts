@@ -11,6 +11,7 @@ import { useServices } from '@/lib/services/context';
 
 import { updateReading } from './queries';
 import { PENDING_READING, useReadingStore } from './reading-store';
+import { shareReceipt } from './share-receipt';
 
 type ReceiptImageState = {
   imageProps: Pick<ImageProps, 'source' | 'cachePolicy' | 'onError'>;
@@ -62,17 +63,16 @@ export function useStartReading(): (receipt: ReceiptRecord) => void {
   return mutate;
 }
 
-export function useShareReceipt(): {
-  shareReceipt: (fileName: string) => void;
-  isSharing: boolean;
-} {
-  const { fileStore, shareSheet } = useServices();
+export function useReceiptSharing(
+  receipt: ReceiptRecord,
+  index: number,
+): { startSharing: () => void; isSharing: boolean } {
+  const services = useServices();
 
   const { mutate, isPending } = useMutation({
-    mutationFn: (fileName: string) =>
-      shareSheet.shareFile(getReceiptUri(fileStore, fileName), 'image/jpeg'),
+    mutationFn: () => shareReceipt(services, receipt, index),
     onError: () => showToast({ tone: 'danger', message: 'Couldn’t share this receipt' }),
   });
 
-  return { shareReceipt: mutate, isSharing: isPending };
+  return { startSharing: mutate, isSharing: isPending };
 }

@@ -3,6 +3,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { ReadingResult } from '@/features/receipt-reading/read-receipt';
 import type { QueryRunner } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/insert-rows';
+import { type ClaimRecord, claims } from '@/lib/database/schema/claims';
 import { type ReceiptRecord, receipts } from '@/lib/database/schema/receipts';
 
 import { INTERRUPTED_READING } from './reading-store';
@@ -14,6 +15,16 @@ export function listClaimReceipts(runner: QueryRunner, claimId: string): Promise
     .from(receipts)
     .where(eq(receipts.claimId, claimId))
     .orderBy(receipts.createdAt, sql`rowid`);
+}
+
+/** Returns null when the receipt's claim is not saved yet. */
+export async function findReceiptClaim(
+  runner: QueryRunner,
+  { claimId }: ReceiptRecord,
+): Promise<ClaimRecord | null> {
+  const [claim] = await runner.select().from(claims).where(eq(claims.id, claimId));
+
+  return claim ?? null;
 }
 
 export async function writeReceiptEdits(

@@ -11,7 +11,7 @@ import { ScreenFooter } from '@/components/ui/screen';
 import { useReaderStatus } from '@/features/receipt-reading/hooks';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 
-import { useReceiptImage, useShareReceipt } from './hooks';
+import { useReceiptImage, useReceiptSharing } from './hooks';
 import { ReadingRow } from './reading-row';
 
 type ViewerFooterProps = {
@@ -29,7 +29,7 @@ export function ViewerFooter({
 }: ViewerFooterProps): ReactElement {
   const isReaderReady = useReaderStatus().data === 'ready';
   const hasImage = !useReceiptImage(receipt.fileName).isUnavailable;
-  const { shareReceipt, isSharing } = useShareReceipt();
+  const { startSharing, isSharing } = useReceiptSharing(receipt, index);
 
   return (
     <ScreenFooter>
@@ -55,7 +55,7 @@ export function ViewerFooter({
             size="medium"
             isBusy={isSharing}
             className="min-w-36"
-            onPress={() => shareReceipt(receipt.fileName)}
+            onPress={() => startSharing()}
           />
         )}
         <View className="w-11">
