@@ -1,3 +1,6 @@
+// The users' time zone, whose summer time differs from UTC.
+process.env.TZ = 'Europe/London';
+
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
