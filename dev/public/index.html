@@ -29,6 +29,10 @@
       textarea {
         outline: none;
       }
+      /* A phone sizes a multiline input to its text. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

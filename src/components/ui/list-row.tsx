@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 const ROW_CLASS_NAME = 'min-h-[62px] flex-row items-center gap-3 px-4 py-2.5';
 
 export type ListRowProps = Omit<PressableProps, 'children' | 'className' | 'style'> & {
-  title: string;
+  title: string | ReactElement;
   /** A string, or nested Text elements. */
   subtitle?: ReactNode;
   /** Truncates the subtitle after this many lines. */
@@ -32,9 +32,13 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text weight="medium" numberOfLines={2}>
-          {title}
-        </Text>
+        {typeof title === 'string' ? (
+          <Text weight="medium" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
         {Boolean(subtitle) && (
           <Text size="secondary" color="text-muted" numberOfLines={subtitleLineCount}>
             {subtitle}
