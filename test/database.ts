@@ -29,5 +29,9 @@ export function createTestDatabase(connection = new Sqlite(':memory:')) {
     });
   }
 
-  return Object.assign(database, { connection, beforeStatement, failStatements });
+  function clearFailures() {
+    beforeStatement.mockImplementation(async () => {});
+  }
+
+  return Object.assign(database, { connection, beforeStatement, failStatements, clearFailures });
 }

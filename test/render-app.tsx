@@ -1,8 +1,11 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/lib/services/context';
+import type { Seed } from '@dev/seed/seed';
 import { CalendarSheet } from '@dev/stand-ins/calendar-sheet';
 import { OptionSheet } from '@dev/stand-ins/option-sheet';
+
+import { createTestServices } from './services';
 
 /** Renders the real routes at `initialUrl` and waits for start-up to finish. */
 export async function renderApp(initialUrl: string, testServices) {
@@ -17,18 +20,10 @@ export async function renderApp(initialUrl: string, testServices) {
   return result;
 }
 
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
+/** Renders an onboarded app that holds `seed`, and returns its services. */
+export async function openApp(initialUrl: string, seed: Seed = {}) {
+  const services = await createTestServices(seed);
+  await renderApp(initialUrl, services);
 
-  await act(async () => void fireEvent.press(button));
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-/** `dayName` is a day in the month on show, as in "12 January 2027". */
-export async function pickDay(label: string, dayName: string) {
-  await pressButton(new RegExp(`^${label}:`));
-  await pressButton(dayName);
+  return services;
 }

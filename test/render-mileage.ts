@@ -2,14 +2,12 @@ import { listJourneysInTaxYear } from '@/features/mileage/queries';
 import { selectTaxYear } from '@/features/mileage/selected-tax-year';
 
 import { buildMileageSeed } from './mileage';
-import { renderApp } from './render-app';
-import { createTestServices } from './services';
+import { openApp } from './render-app';
 
 /** Renders the app over buildMileageSeed. The tax year store outlives a test, so it is reset. */
 export async function renderMileage(initialUrl: string, journeyOverrides: object[] = []) {
-  const services = await createTestServices(buildMileageSeed(journeyOverrides));
   selectTaxYear(null);
-  await renderApp(initialUrl, services);
+  const services = await openApp(initialUrl, buildMileageSeed(journeyOverrides));
 
   return {
     ...services,

@@ -1,11 +1,11 @@
-import { buildJpegBytes, createTestServices } from '@test/services';
+import { writePickedImages } from '@test/pickers';
+import { createTestServices } from '@test/services';
 
 import { prepareReceiptImage } from './receipt-image';
 
 async function createPickedImage() {
   const services = await createTestServices();
-  const pickedUri = services.fileStore.getCacheUri('ImagePicker', 'original.jpg');
-  await services.fileStore.writeFile(pickedUri, buildJpegBytes('original'));
+  const [pickedUri] = await writePickedImages(services);
 
   return { services, pickedUri };
 }

@@ -4,7 +4,7 @@ import { exportBackup } from '@/features/backup/export-backup';
 import { openBackup } from '@/features/backup/open-backup';
 import { restoreBackup } from '@/features/backup/restore-backup';
 import { installBuiltInRates } from '@/features/rates/built-in-rates';
-import { getReceiptsDirectoryUri, getReceiptUri } from '@/lib/receipt-uri';
+import { getReceiptUri } from '@/lib/receipt-uri';
 import {
   buildClaim,
   buildEvent,
@@ -14,6 +14,7 @@ import {
 } from '@dev/seed/factories';
 import type { Seed } from '@dev/seed/seed';
 
+import { stubPickedFile } from '../pickers';
 import { createTestServices } from '../services';
 
 /** The services of an app that has at least one row in every table of a backup. */
@@ -43,19 +44,6 @@ export async function exportArchive(services): Promise<Uint8Array> {
   const [archiveUri] = services.shareSheet.shareFile.mock.lastCall;
 
   return services.fileStore.readBytes(archiveUri);
-}
-
-/** Makes the document picker return `archive` once, and returns the picked URI. */
-export async function stubPickedFile(services, archive: Uint8Array) {
-  const uri = services.fileStore.getCacheUri('DocumentPicker', 'picked.zip');
-  await services.fileStore.writeFile(uri, archive);
-  services.documentPicker.pickDocument.mockResolvedValueOnce({
-    outcome: 'picked',
-    uri,
-    name: 'picked.zip',
-  });
-
-  return uri;
 }
 
 export async function openArchive(services, archive: Uint8Array) {
@@ -94,14 +82,6 @@ export function readStoredState(services) {
   });
 
   return { ...rows, receipts };
-}
-
-export function listReceiptFiles({ fileStore }) {
-  return fileStore.listFileNames(getReceiptsDirectoryUri(fileStore));
-}
-
-export function listCacheFiles({ fileStore }) {
-  return fileStore.listFilePaths(fileStore.getCacheUri());
 }
 
 /** Records the app's own reads. The archiver keeps the original store, as native code would. */

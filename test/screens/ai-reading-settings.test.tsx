@@ -4,25 +4,23 @@ import { getReaderSettings } from '@/features/receipt-reading/queries';
 import { buildReaderSettings } from '@dev/seed/factories';
 import { createFakeReader } from '@dev/stand-ins/fake-reader';
 
+import { fillField, pressButton } from '../controls';
 import { NOW } from '../fixed-clock';
-import { fillField, pressButton, renderApp } from '../render-app';
-import { buildJpegBytes, createTestServices } from '../services';
+import { stubPickedImages } from '../pickers';
+import { openApp, renderApp } from '../render-app';
+import { createTestServices } from '../services';
 
 const READY_SEED = { readerSettings: [buildReaderSettings()], apiKey: 'stored-key' };
 
 async function openSettings(seed = {}) {
-  const services = await createTestServices(seed);
-  await renderApp('/ai-reading', services);
+  const services = await openApp('/ai-reading', seed);
   await screen.findByRole('switch');
 
   return services;
 }
 
-async function tryWithReceipt({ fileStore, imagePicker }) {
-  const pickedUri = fileStore.getCacheUri('picked.jpg');
-  await fileStore.writeFile(pickedUri, buildJpegBytes('receipt'));
-  imagePicker.pickFromLibrary.mockResolvedValue({ outcome: 'picked', uris: [pickedUri] });
-
+async function startTrial(services) {
+  await stubPickedImages(services);
   await pressButton('Try with a receipt');
 }
 
@@ -107,7 +105,7 @@ it('tries a receipt with the values just typed', async () => {
   await fillField('Endpoint', 'other.example/v1/chat/completions');
   await fillField('API key', 'new-key');
 
-  await tryWithReceipt(services);
+  await startTrial(services);
 
   expect(await screen.findByText('The total was read as £18.40.')).toBeOnTheScreen();
   expect(services.createReceiptReader).toHaveBeenCalledWith(
@@ -119,7 +117,7 @@ it('gives the reason for a failed trial', async () => {
   const services = await openSettings(READY_SEED);
   services.createReceiptReader.mockReturnValue(createFakeReader('timeout', 0));
 
-  await tryWithReceipt(services);
+  await startTrial(services);
 
   expect(await screen.findByText('Your provider took too long to answer.')).toBeOnTheScreen();
 });
@@ -128,7 +126,7 @@ it('does not try an endpoint without HTTPS', async () => {
   const services = await openSettings(READY_SEED);
   await fillField('Endpoint', 'http://reader.example/v1');
 
-  await tryWithReceipt(services);
+  await startTrial(services);
 
   expect(await screen.findByText('Use an address that starts with https://')).toBeOnTheScreen();
   expect(services.createReceiptReader).not.toHaveBeenCalled();
@@ -137,7 +135,7 @@ it('does not try an endpoint without HTTPS', async () => {
 it('says what a trial lacks', async () => {
   const services = await openSettings({ readerSettings: [buildReaderSettings()] });
 
-  await tryWithReceipt(services);
+  await startTrial(services);
 
   expect(await screen.findByText('Add your API key to try it.')).toBeOnTheScreen();
 });
@@ -147,7 +145,7 @@ it('keeps what was typed when a trial cannot save it', async () => {
   services.database.failStatements('insert into "reader_settings"');
   await fillField('Model', 'new-model');
 
-  await tryWithReceipt(services);
+  await startTrial(services);
 
   expect(await screen.findByText('Couldn’t try it')).toBeOnTheScreen();
   expect(screen.getByLabelText('Model')).toHaveDisplayValue('new-model');

@@ -2,7 +2,8 @@ import { screen, waitFor } from 'expo-router/testing-library';
 
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 
-import { pressButton, renderApp } from '../render-app';
+import { pressButton } from '../controls';
+import { openApp, renderApp } from '../render-app';
 import { createTestServices } from '../services';
 
 const PATH = '/events/event/audit-pack';
@@ -21,8 +22,7 @@ it.each([
   [/^PDF/, '/Audit-pack-2027-01-05-Ex-Pine-Marten.pdf', 'application/pdf'],
   [/^ZIP/, '/Audit-pack-2027-01-05-Ex-Pine-Marten.zip', 'application/zip'],
 ])('shares %s as %s', async (buttonName, expectedName, expectedMimeType) => {
-  const services = await createTestServices(buildSeed(1));
-  await renderApp(PATH, services);
+  const services = await openApp(PATH, buildSeed(1));
 
   await pressButton(buttonName);
 
@@ -35,13 +35,13 @@ it.each([
 });
 
 it('offers the PDF for 40 receipts', async () => {
-  await renderApp(PATH, await createTestServices(buildSeed(40)));
+  await openApp(PATH, buildSeed(40));
 
   expect(await screen.findByRole('button', { name: /^PDF/ })).toBeOnTheScreen();
 });
 
 it('offers only the ZIP for 41 receipts, and says why', async () => {
-  await renderApp(PATH, await createTestServices(buildSeed(41)));
+  await openApp(PATH, buildSeed(41));
 
   expect(await screen.findByRole('button', { name: /^ZIP/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^PDF/ })).toBeNull();
@@ -50,19 +50,19 @@ it('offers only the ZIP for 41 receipts, and says why', async () => {
 
 it('opens a claim without a receipt in one press', async () => {
   const seed = { ...buildSeed(1), receipts: [] };
-  const { getPathname } = await renderApp(PATH, await createTestServices(seed));
+  await openApp(PATH, seed);
 
   await pressButton(/No receipt/);
 
   await screen.findByRole('button', { name: 'Save claim' });
-  expect(getPathname()).toBe(`/claims/${seed.claims[0].id}`);
+  expect(screen).toHavePathname(`/claims/${seed.claims[0].id}`);
 });
 
 it('lists a claim whose receipt file is missing', async () => {
   const seed = buildSeed(1);
   const missingFileNames = [seed.receipts[0].fileName];
 
-  await renderApp(PATH, await createTestServices({ ...seed, missingFileNames }));
+  await openApp(PATH, { ...seed, missingFileNames });
 
   expect(await screen.findByRole('button', { name: /1 image missing/ })).toBeOnTheScreen();
 });
@@ -78,14 +78,14 @@ it('names the claim whose receipt cannot be printed', async () => {
 });
 
 it('offers nothing to share for an event without claims or journeys', async () => {
-  await renderApp(PATH, await createTestServices(buildSeed(0)));
+  await openApp(PATH, buildSeed(0));
 
   expect(await screen.findByText('Nothing to share yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(PDF|ZIP)/ })).toBeNull();
 });
 
 it('explains a link to a deleted event', async () => {
-  await renderApp(PATH, await createTestServices());
+  await openApp(PATH);
 
   expect(await screen.findByText('This event is no longer here')).toBeOnTheScreen();
 });

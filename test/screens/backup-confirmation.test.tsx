@@ -1,19 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { pressButton } from '../controls';
+import { openApp } from '../render-app';
 
 const QUESTION = 'Did you save the backup?';
 
-async function openBackupScreen() {
-  const services = await createTestServices();
-  await renderApp('/backup', services);
-
-  return services;
-}
-
 it('records no backup when the share sheet closes', async () => {
-  await openBackupScreen();
+  await openApp('/backup');
 
   await pressButton('Export backup');
 
@@ -22,7 +15,7 @@ it('records no backup when the share sheet closes', async () => {
 });
 
 it('records the backup once the user confirms that it is saved', async () => {
-  await openBackupScreen();
+  await openApp('/backup');
   await pressButton('Export backup');
 
   await pressButton('Yes, it’s saved');
@@ -32,7 +25,7 @@ it('records the backup once the user confirms that it is saved', async () => {
 
 it('keeps the previous date when the user did not save the file', async () => {
   const flags = [['backupExportedAt', '2026-11-28T12:00:00.000Z']];
-  await renderApp('/backup', await createTestServices({ flags }));
+  await openApp('/backup', { flags });
   await pressButton('Export backup');
 
   await pressButton('Not yet');
@@ -41,7 +34,7 @@ it('keeps the previous date when the user did not save the file', async () => {
 });
 
 it('does not ask when the share sheet fails to open', async () => {
-  const services = await openBackupScreen();
+  const services = await openApp('/backup');
   services.shareSheet.shareFile.mockRejectedValue(new Error('Injected failure'));
 
   await pressButton('Export backup');
@@ -51,7 +44,7 @@ it('does not ask when the share sheet fails to open', async () => {
 });
 
 it('exports once after a double press', async () => {
-  const services = await openBackupScreen();
+  const services = await openApp('/backup');
   const button = screen.getByRole('button', { name: 'Export backup' });
 
   act(() => {

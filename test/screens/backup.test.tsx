@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createPopulatedServices } from '../backup/operations';
-import { pressButton, renderApp } from '../render-app';
+import { pressButton } from '../controls';
+import { renderApp } from '../render-app';
 
 it('says that the file is not encrypted', async () => {
   await renderApp('/backup', await createPopulatedServices());

@@ -2,16 +2,11 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildReaderSettings, buildReceipt } from '@dev/seed/factories';
 
-import {
-  addReceipts,
-  listClaimRows,
-  listReceiptRows,
-  saveClaim,
-  suspendCalls,
-  waitUntilAbsent,
-} from '../claim-form';
-import { fillField, pressButton, renderApp } from '../render-app';
+import { addReceipts, listClaimRows, listReceiptRows, saveClaim } from '../claim-form';
+import { fillField, pressButton, waitUntilAbsent } from '../controls';
+import { renderApp } from '../render-app';
 import { createTestServices } from '../services';
+import { suspendCalls } from '../suspend-calls';
 
 async function openForm(seed = {}, url = '/claims/new') {
   const services = await createTestServices({

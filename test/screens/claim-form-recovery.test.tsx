@@ -2,23 +2,15 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildReceipt } from '@dev/seed/factories';
 
-import {
-  addReceipts,
-  discardForm,
-  listAllFileNames,
-  listClaimRows,
-  listReceiptRows,
-  saveClaim,
-  suspendCalls,
-  waitUntilAbsent,
-  writePickedImages,
-} from '../claim-form';
-import { fillField, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { addReceipts, discardForm, listClaimRows, listReceiptRows, saveClaim } from '../claim-form';
+import { fillField, pressButton, waitUntilAbsent } from '../controls';
+import { writePickedImages } from '../pickers';
+import { openApp, renderApp } from '../render-app';
+import { listAllFileNames } from '../stored-files';
+import { suspendCalls } from '../suspend-calls';
 
 async function openFilledForm(seed = {}, url = '/claims/new') {
-  const services = await createTestServices(seed);
-  await renderApp(url, services);
+  const services = await openApp(url, seed);
   await fillField('Amount', '18,4');
   await fillField('Description', 'Dinner');
 

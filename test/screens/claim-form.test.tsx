@@ -4,10 +4,11 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 
-import { listAllFileNames, listClaimRows, saveClaim, selectStatus } from '../claim-form';
+import { listClaimRows, saveClaim } from '../claim-form';
+import { fillField, pickOption, pressButton } from '../controls';
 import { NOW } from '../fixed-clock';
-import { fillField, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { openApp } from '../render-app';
+import { listAllFileNames } from '../stored-files';
 
 const event = buildEvent({ claimLimitPence: 10000 });
 
@@ -15,8 +16,7 @@ describe('a new claim', () => {
   afterEach(() => onlineManager.setOnline(true));
 
   it('defaults to today, subsistence and the event in progress', async () => {
-    const services = await createTestServices({ events: [event] });
-    await renderApp('/claims/new', services);
+    const services = await openApp('/claims/new', { events: [event] });
 
     await fillField('Amount', '12,50');
     await saveClaim();
@@ -27,8 +27,7 @@ describe('a new claim', () => {
   });
 
   it('saves nothing when the amount is 0', async () => {
-    const services = await createTestServices();
-    await renderApp('/claims/new', services);
+    const services = await openApp('/claims/new');
 
     await fillField('Amount', '0');
     await pressButton('Save claim');
@@ -38,7 +37,7 @@ describe('a new claim', () => {
   });
 
   it('shows what will be left, with the estimate label', async () => {
-    await renderApp('/claims/new', await createTestServices({ events: [event] }));
+    await openApp('/claims/new', { events: [event] });
 
     await fillField('Amount', '20');
 
@@ -50,13 +49,13 @@ describe('a new claim', () => {
   it('shows the event’s balance under the amount when it is less than the day’s', async () => {
     const claims = [buildClaim({ eventId: event.id, date: '2027-01-05', amountPence: 53000 })];
 
-    await renderApp('/claims/new', await createTestServices({ events: [event], claims }));
+    await openApp('/claims/new', { events: [event], claims });
 
     expect(await screen.findByText('£10.00 left for this event')).toBeOnTheScreen();
   });
 
   it('warns before a save that passes the limit', async () => {
-    await renderApp('/claims/new', await createTestServices({ events: [event] }));
+    await openApp('/claims/new', { events: [event] });
 
     await fillField('Amount', '120');
 
@@ -64,7 +63,7 @@ describe('a new claim', () => {
   });
 
   it('saves past the limit and warns afterwards', async () => {
-    await renderApp('/claims/new', await createTestServices({ events: [event] }));
+    await openApp('/claims/new', { events: [event] });
 
     await fillField('Amount', '120');
     await saveClaim();
@@ -73,8 +72,7 @@ describe('a new claim', () => {
   });
 
   it('saves with no network', async () => {
-    const services = await createTestServices();
-    await renderApp('/claims/new', services);
+    const services = await openApp('/claims/new');
     onlineManager.setOnline(false);
 
     await fillField('Amount', '5');
@@ -88,7 +86,7 @@ describe('a new claim', () => {
     ['the Close button', () => pressButton('Close')],
     ['a system back action', () => act(() => router.back())],
   ])('asks before %s discards typed text', async (_trigger, closeForm) => {
-    await renderApp('/claims/new', await createTestServices());
+    await openApp('/claims/new');
     await fillField('Description', 'Dinner');
 
     await closeForm();
@@ -102,15 +100,12 @@ describe('a submitted claim', () => {
   const claim = buildClaim({ eventId: event.id, date: '2027-01-02', status: 'submitted' });
   const receipt = buildReceipt({ claimId: claim.id });
 
-  async function openClaim() {
-    const services = await createTestServices({
+  function openClaim() {
+    return openApp(`/claims/${claim.id}`, {
       events: [event],
       claims: [claim],
       receipts: [receipt],
     });
-    await renderApp(`/claims/${claim.id}`, services);
-
-    return services;
   }
 
   it('shows its stamp', async () => {
@@ -128,7 +123,7 @@ describe('a submitted claim', () => {
   it('keeps its first stamp when it moves to paid', async () => {
     const services = await openClaim();
 
-    await selectStatus('Paid');
+    await pickOption('Status', 'Paid');
     await saveClaim();
 
     expect(await listClaimRows(services)).toEqual([{ ...claim, status: 'paid', paidAt: NOW }]);
@@ -147,7 +142,7 @@ describe('a submitted claim', () => {
     const services = await openClaim();
 
     await pressButton('Revert to draft');
-    await selectStatus('Submitted');
+    await pickOption('Status', 'Submitted');
     await saveClaim();
 
     expect(await listClaimRows(services)).toMatchObject([{ submittedAt: NOW }]);

@@ -1,16 +1,16 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { useClaimListStore } from '@/features/claims/list-store';
 import { buildClaim } from '@dev/seed/factories';
 import { buildSampleSeed } from '@dev/seed/sample-seed';
 
+import { advanceRow, fillField, pressButton, waitUntilAbsent } from '../controls';
 import { TODAY } from '../fixed-clock';
-import { fillField, pressButton, renderApp } from '../render-app';
+import { openApp, renderApp } from '../render-app';
 import { createTestServices } from '../services';
 
 async function openClaimsTab(seed = buildSampleSeed(TODAY)) {
-  const services = await createTestServices(seed);
-  await renderApp('/claims', services);
+  const services = await openApp('/claims', seed);
   await screen.findByLabelText(/^To submit: £/);
 
   return services;
@@ -18,16 +18,6 @@ async function openClaimsTab(seed = buildSampleSeed(TODAY)) {
 
 function selectFilter(name: string) {
   fireEvent.press(screen.getByRole('tab', { name }));
-}
-
-async function advanceRow(name: RegExp) {
-  fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'advance' },
-  });
-}
-
-function waitForRemoval(text: string) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 beforeEach(() => useClaimListStore.setState(useClaimListStore.getInitialState()));
@@ -57,7 +47,7 @@ it.each([
   ['Submitted', 'Nothing waiting'],
   ['Paid', 'Nothing paid yet'],
 ])('gives the empty %s filter the title %p', async (filter, expectedTitle) => {
-  await renderApp('/claims', await createTestServices());
+  await openApp('/claims');
 
   selectFilter(filter);
 
@@ -70,7 +60,7 @@ it('finds claims by their event’s name', async () => {
   await pressButton('Search claims');
   await fillField('Search description or event', 'signals');
 
-  await waitForRemoval('Airport train');
+  await waitUntilAbsent('Airport train');
   expect(await screen.findByText('Hotel, 4 nights')).toBeOnTheScreen();
 });
 
@@ -90,7 +80,7 @@ it('leads from the notice to only the drafts that are due', async () => {
 
   await pressButton(/^1 draft is due in 6 days/);
 
-  await waitForRemoval('Airport train');
+  await waitUntilAbsent('Airport train');
   expect(await screen.findByText('Station parking')).toBeOnTheScreen();
 });
 
@@ -128,7 +118,7 @@ it('loads the claims after Retry', async () => {
   await renderApp('/claims', services);
   await screen.findByText('Couldn’t load your claims');
 
-  services.database.beforeStatement.mockReset();
+  services.database.clearFailures();
   await pressButton('Retry');
 
   expect(await screen.findByText('Lunch')).toBeOnTheScreen();

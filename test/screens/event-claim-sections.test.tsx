@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildEvent } from '@dev/seed/factories';
 
-import { pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { pressButton } from '../controls';
+import { openApp } from '../render-app';
 
 /** Each draft is £12.00, and the one submitted claim is £5.00. */
 async function openEvent(draftCount: number) {
@@ -11,7 +11,7 @@ async function openEvent(draftCount: number) {
   const submittedClaim = buildClaim({ eventId: 'event', status: 'submitted', amountPence: 500 });
   const seed = { events: [buildEvent({ id: 'event' })], claims: [...drafts, submittedClaim] };
 
-  await renderApp('/events/event', await createTestServices(seed));
+  await openApp('/events/event', seed);
 }
 
 it('includes claims beyond the first page in a subtotal', async () => {

@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 
-import { fillField, pickDay, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { fillField, pickDay, pressButton } from '../controls';
+import { openApp } from '../render-app';
 
 const GERMANY_FORM_URL = '/events/new?countryCode=DE';
 
@@ -14,7 +14,7 @@ async function pickUnitedKingdom() {
 
 describe('the daily rate', () => {
   it('follows a change of country', async () => {
-    await renderApp(GERMANY_FORM_URL, await createTestServices());
+    await openApp(GERMANY_FORM_URL);
     await fillField('Daily rate', '61');
 
     await pickUnitedKingdom();
@@ -23,7 +23,7 @@ describe('the daily rate', () => {
   });
 
   it('is kept when it was typed before the first country', async () => {
-    await renderApp('/events/new', await createTestServices());
+    await openApp('/events/new');
     await fillField('Daily rate', '61');
 
     await pickUnitedKingdom();
@@ -32,7 +32,7 @@ describe('the daily rate', () => {
   });
 
   it('survives a change of dates once typed', async () => {
-    await renderApp(GERMANY_FORM_URL, await createTestServices());
+    await openApp(GERMANY_FORM_URL);
     await fillField('Daily rate', '61');
 
     await pickDay('Start date', '12 January 2027');
@@ -41,7 +41,7 @@ describe('the daily rate', () => {
   });
 
   it('is labelled as the user’s own once typed', async () => {
-    await renderApp(GERMANY_FORM_URL, await createTestServices());
+    await openApp(GERMANY_FORM_URL);
 
     await fillField('Daily rate', '61');
 
@@ -49,7 +49,7 @@ describe('the daily rate', () => {
   });
 
   it('can be reset to the table rate', async () => {
-    await renderApp(GERMANY_FORM_URL, await createTestServices());
+    await openApp(GERMANY_FORM_URL);
     await fillField('Daily rate', '61');
 
     await pressButton('Reset to £54.00 (Estimate)');
@@ -59,7 +59,7 @@ describe('the daily rate', () => {
 
   it('stays a saved event’s own when its dates change', async () => {
     const event = buildEvent({ dailyRatePence: 4800 });
-    await renderApp(`/events/${event.id}/edit`, await createTestServices({ events: [event] }));
+    await openApp(`/events/${event.id}/edit`, { events: [event] });
 
     await pickDay('Start date', '6 January 2027');
 
@@ -67,7 +67,7 @@ describe('the daily rate', () => {
   });
 
   it('is requested for a country without one', async () => {
-    await renderApp('/events/new?countryCode=TR', await createTestServices());
+    await openApp('/events/new?countryCode=TR');
 
     await pressButton('Save event');
 
@@ -77,7 +77,7 @@ describe('the daily rate', () => {
 
 describe('the dates', () => {
   it('update the entitlement', async () => {
-    await renderApp(GERMANY_FORM_URL, await createTestServices());
+    await openApp(GERMANY_FORM_URL);
 
     await pickDay('End date', '12 January 2027');
 
@@ -85,7 +85,7 @@ describe('the dates', () => {
   });
 
   it('move the end when the start passes it', async () => {
-    await renderApp(GERMANY_FORM_URL, await createTestServices());
+    await openApp(GERMANY_FORM_URL);
 
     await pickDay('Start date', '12 January 2027');
 
@@ -95,10 +95,7 @@ describe('the dates', () => {
   });
 
   it('show an overlap with another event', async () => {
-    await renderApp(
-      GERMANY_FORM_URL,
-      await createTestServices({ events: [buildEvent({ name: 'Range week' })] }),
-    );
+    await openApp(GERMANY_FORM_URL, { events: [buildEvent({ name: 'Range week' })] });
 
     expect(await screen.findByText('Overlaps with Range week')).toBeOnTheScreen();
   });
@@ -114,7 +111,7 @@ describe('deletion', () => {
   };
 
   beforeEach(async () => {
-    await renderApp(`/events/${event.id}/edit`, await createTestServices(seed));
+    await openApp(`/events/${event.id}/edit`, seed);
     await pressButton('Delete event');
   });
 

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 
 import { buildClaim, buildEvent } from '@dev/seed/factories';
 
-import { pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { pressButton } from '../controls';
+import { openApp } from '../render-app';
 
 const DETAIL_URL = '/events/exercise';
 const DAYS_URL = '/events/exercise/days';
@@ -20,10 +20,7 @@ async function openEvent(url: string, eventOverrides = {}, claimOverrides: objec
     ...eventOverrides,
   });
   const claims = claimOverrides.map((overrides) => buildClaim({ eventId: event.id, ...overrides }));
-  const services = await createTestServices({ events: [event], claims });
-  await renderApp(url, services);
-
-  return services;
+  return openApp(url, { events: [event], claims });
 }
 
 describe('the Events tab', () => {
@@ -34,7 +31,7 @@ describe('the Events tab', () => {
       buildEvent(),
     ];
 
-    await renderApp('/', await createTestServices({ events }));
+    await openApp('/', { events });
     const headings = await screen.findAllByRole('heading', {
       name: /In progress|Upcoming|Finished/,
     });

@@ -2,8 +2,10 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildJourney, buildVehicle } from '@dev/seed/factories';
 
-import { fillField, pressButton, renderApp } from '../render-app';
+import { fillField, pressButton } from '../controls';
+import { renderApp } from '../render-app';
 import { createTestServices } from '../services';
+import { suspendCalls } from '../suspend-calls';
 
 const PATH = '/mileage/export?taxYear=2025-26';
 
@@ -14,13 +16,8 @@ function createServices(journeyOverrides = {}) {
   });
 }
 
-/** Returns the function that completes the print job. */
-function deferPrinting(services) {
-  let resolvePrintJob;
-  const printJob = new Promise((resolve) => (resolvePrintJob = resolve));
-  services.pdfPrinter.printPdf = jest.fn(() => printJob);
-
-  return () => act(async () => resolvePrintJob());
+function suspendPrinting({ pdfPrinter }) {
+  return suspendCalls(jest.spyOn(pdfPrinter, 'printPdf'));
 }
 
 it.each([
@@ -43,20 +40,20 @@ it.each([
 
 it('shares one file after a double press', async () => {
   const services = await createServices();
-  const finishPrinting = deferPrinting(services);
+  const resumePrinting = suspendPrinting(services);
   await renderApp(PATH, services);
   const button = await screen.findByRole('button', { name: /^PDF log/ });
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await finishPrinting();
+  await act(resumePrinting);
 
   expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
 });
 
 it('marks the pressed format as busy while its file is created', async () => {
   const services = await createServices();
-  deferPrinting(services);
+  suspendPrinting(services);
   await renderApp(PATH, services);
 
   await pressButton(/^PDF log/);
@@ -66,12 +63,12 @@ it('marks the pressed format as busy while its file is created', async () => {
 
 it('does not open the share sheet after the user has left', async () => {
   const services = await createServices();
-  const finishPrinting = deferPrinting(services);
+  const resumePrinting = suspendPrinting(services);
   await renderApp(PATH, services);
   await pressButton(/^PDF log/);
 
   await pressButton('Back');
-  await finishPrinting();
+  await act(resumePrinting);
 
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
 });
@@ -124,7 +121,7 @@ it('loads the log after Retry', async () => {
   services.database.failStatements('from "journeys"');
   await renderApp(PATH, services);
   await screen.findByText('Couldn’t load this log');
-  services.database.beforeStatement.mockReset();
+  services.database.clearFailures();
 
   await pressButton('Retry');
 

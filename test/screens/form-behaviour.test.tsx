@@ -4,13 +4,13 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { events } from '@/lib/database/schema/events';
 
-import { fillField, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { fillField, pressButton } from '../controls';
+import { openApp } from '../render-app';
+import { suspendCalls } from '../suspend-calls';
 
 // Every form shares this behaviour, so it is tested once, on the event form.
 async function openCompletedForm() {
-  const services = await createTestServices();
-  await renderApp('/events/new?countryCode=DE', services);
+  const services = await openApp('/events/new?countryCode=DE');
   await fillField('Name', 'Ex Sample');
 
   return services;
@@ -20,13 +20,13 @@ afterEach(() => onlineManager.setOnline(true));
 
 it('saves one record when Save is pressed twice during a slow write', async () => {
   const { database } = await openCompletedForm();
-  database.beforeStatement.mockImplementationOnce(
-    () => new Promise((resolve) => setTimeout(resolve, 200)),
-  );
+  const resumeStatements = suspendCalls(database.beforeStatement);
   const saveButton = screen.getByRole('button', { name: 'Save event' });
 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
+  await screen.findByRole('button', { name: 'Save event', busy: true });
+  await act(resumeStatements);
   await screen.findByRole('heading', { name: 'Ex Sample' });
 
   expect(await database.$count(events)).toBe(1);
@@ -47,7 +47,7 @@ it('saves what was typed on a second attempt after a failure', async () => {
   await pressButton('Save event');
   await screen.findByText('Couldn’t save');
 
-  database.beforeStatement.mockReset();
+  database.clearFailures();
   await pressButton('Save event');
 
   expect(await screen.findByRole('heading', { name: 'Ex Sample' })).toBeOnTheScreen();
@@ -83,7 +83,7 @@ it('leaves without saving after Discard', async () => {
 });
 
 it('closes an unchanged form without asking', async () => {
-  await renderApp('/events/new', await createTestServices());
+  await openApp('/events/new');
 
   await pressButton('Close');
 

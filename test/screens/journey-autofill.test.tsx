@@ -1,17 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { fillField, pressButton, renderApp } from '../render-app';
+import { fillField, pickOption, pressButton } from '../controls';
+import { openApp } from '../render-app';
 import { renderMileage } from '../render-mileage';
-import { createTestServices } from '../services';
 
 async function selectKnownRoute() {
   await pressButton('From Tidworth, SP9 7AB');
   await pressButton('To Brize Norton, OX18 3LX');
-}
-
-async function selectMotorcycle() {
-  await pressButton('Vehicle: Golf');
-  fireEvent.press(screen.getByRole('radio', { name: 'Triumph' }));
 }
 
 describe('locations and miles', () => {
@@ -93,7 +88,7 @@ describe('vehicle and MMA rate', () => {
   it('changes a default rate with the vehicle', async () => {
     await renderMileage('/journeys/new');
 
-    await selectMotorcycle();
+    await pickOption('Vehicle', 'Triumph');
 
     expect(screen.getByLabelText('MMA per mile')).toHaveDisplayValue('24p');
   });
@@ -102,13 +97,13 @@ describe('vehicle and MMA rate', () => {
     await renderMileage('/journeys/new');
     await fillField('MMA per mile', '0');
 
-    await selectMotorcycle();
+    await pickOption('Vehicle', 'Triumph');
 
     expect(screen.getByLabelText('MMA per mile')).toHaveDisplayValue('0');
   });
 
   it('selects a vehicle added from the form and keeps what was typed', async () => {
-    await renderApp('/journeys/new', await createTestServices());
+    await openApp('/journeys/new');
     await fillField('Purpose', 'Range day');
 
     await pressButton('Vehicle: Add vehicle');

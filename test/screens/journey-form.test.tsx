@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { fillField, pickDay, pressButton } from '../render-app';
+import { fillField, pickDay, pressButton } from '../controls';
 import { renderMileage } from '../render-mileage';
 
 const SAVED_JOURNEY_PATH = '/journeys/saved';

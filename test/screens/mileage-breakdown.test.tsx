@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { fillField, pressButton } from '../render-app';
+import { fillField, pressButton } from '../controls';
 import { renderMileage } from '../render-mileage';
 
 const BREAKDOWN_PATH = '/mileage/breakdown';

@@ -1,20 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { pressButton } from '../render-app';
+import { advanceRow, pickOption, pressButton } from '../controls';
 import { renderMileage } from '../render-mileage';
-
-async function pickTaxYear(taxYear: string) {
-  await pressButton(/^Tax year:/);
-  fireEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${taxYear}`) }));
-}
-
-async function advanceJourney() {
-  const row = await screen.findByRole('button', { name: /^Tidworth to Brize Norton/ });
-
-  await act(async () =>
-    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'advance' } }),
-  );
-}
 
 it('shows the empty state for a year without journeys', async () => {
   await renderMileage('/mileage', [{ date: '2026-04-05' }]);
@@ -63,14 +50,14 @@ it('totals a whole month when it has more journeys than one page', async () => {
 it('says that a later year uses the last confirmed rates', async () => {
   await renderMileage('/mileage', [{ date: '2027-04-06' }]);
 
-  await pickTaxYear('2027-28');
+  await pickOption('Tax year', '2027-28');
 
   expect(await screen.findByText('Using HMRC’s 2026-27 rates')).toBeOnTheScreen();
 });
 
 it('opens the export for the selected tax year', async () => {
   await renderMileage('/mileage');
-  await pickTaxYear('2024-25');
+  await pickOption('Tax year', '2024-25');
 
   await pressButton('Export log');
 
@@ -79,7 +66,7 @@ it('opens the export for the selected tax year', async () => {
 
 it('opens the breakdown of an expired year that has journeys', async () => {
   await renderMileage('/mileage', [{ date: '2015-06-01' }]);
-  await pickTaxYear('2015-16');
+  await pickOption('Tax year', '2015-16');
 
   await pressButton('Breakdown');
 
@@ -89,14 +76,14 @@ it('opens the breakdown of an expired year that has journeys', async () => {
 it('advances a journey with the accessibility action', async () => {
   await renderMileage('/mileage', [{ status: 'draft' }]);
 
-  await advanceJourney();
+  await advanceRow(/^Tidworth to Brize Norton/);
 
   expect(await screen.findByText('Submitted')).toBeOnTheScreen();
 });
 
 it('restores the status on Undo', async () => {
   await renderMileage('/mileage', [{ status: 'submitted' }]);
-  await advanceJourney();
+  await advanceRow(/^Tidworth to Brize Norton/);
   await screen.findByText('Paid');
 
   await pressButton('Undo');
@@ -107,9 +94,9 @@ it('restores the status on Undo', async () => {
 it('loads the year on Retry after a failed query', async () => {
   const { database } = await renderMileage('/mileage', [{ date: '2025-06-01' }]);
   database.failStatements('inner join "vehicles"');
-  await pickTaxYear('2025-26');
+  await pickOption('Tax year', '2025-26');
   await screen.findByText('Couldn’t load your journeys');
-  database.beforeStatement.mockReset();
+  database.clearFailures();
 
   await pressButton('Retry');
 

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { selectTaxYear } from '@/features/mileage/selected-tax-year';
 
-import { pressButton } from '../render-app';
+import { pressButton } from '../controls';
 import { renderMileage } from '../render-mileage';
 
 it.each([

@@ -4,9 +4,11 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { getReaderSettings } from '@/features/receipt-reading/queries';
 
-import { createPopulatedServices, exportArchive, stubPickedFile } from '../backup/operations';
+import { createPopulatedServices, exportArchive } from '../backup/operations';
+import { pressButton } from '../controls';
 import { NOW } from '../fixed-clock';
-import { pressButton, renderApp } from '../render-app';
+import { stubPickedFile } from '../pickers';
+import { openApp, renderApp } from '../render-app';
 import { createTestServices } from '../services';
 
 async function renderFreshInstall() {
@@ -99,7 +101,7 @@ it('leads to the Events tab, with no history, after a restore', async () => {
 });
 
 it('redirects a link to onboarding once it is complete', async () => {
-  await renderApp('/onboarding', await createTestServices());
+  await openApp('/onboarding');
 
   expect(await findEventsTab()).toBeOnTheScreen();
 });

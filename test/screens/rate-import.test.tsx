@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { pressButton } from '../controls';
+import { stubPickedFile } from '../pickers';
+import { openApp } from '../render-app';
 
 function buildRateFile(dailyRate: unknown) {
   return JSON.stringify({
@@ -11,16 +12,8 @@ function buildRateFile(dailyRate: unknown) {
 }
 
 async function importFile(text: string) {
-  const services = await createTestServices();
-  const uri = services.fileStore.getCacheUri('rates.json');
-  await services.fileStore.writeFile(uri, text);
-  services.documentPicker.pickDocument.mockResolvedValue({
-    outcome: 'picked',
-    uri,
-    name: 'rates.json',
-  });
-
-  await renderApp('/rates/table', services);
+  const services = await openApp('/rates/table');
+  await stubPickedFile(services, text, 'rates.json');
   await pressButton('Import a rate file');
 
   return services;

@@ -1,15 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
+import { fillField, pressButton } from '../controls';
 import { NOW } from '../fixed-clock';
-import { fillField, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { openApp } from '../render-app';
 
 const CUSTOM_RATE_SEED = {
   customRates: [{ countryCode: 'DE', dailyRatePence: 6000, updatedAt: NOW }],
 };
 
 it('shows a searched country with its rate, label and local figure', async () => {
-  await renderApp('/rates', await createTestServices());
+  await openApp('/rates');
 
   await fillField('Search countries', 'germny');
 
@@ -19,7 +19,7 @@ it('shows a searched country with its rate, label and local figure', async () =>
 });
 
 it('says when no country matches', async () => {
-  await renderApp('/rates', await createTestServices());
+  await openApp('/rates');
 
   await fillField('Search countries', 'zzqxw');
 
@@ -27,7 +27,7 @@ it('says when no country matches', async () => {
 });
 
 it('says where the UK rate comes from and since when', async () => {
-  await renderApp('/rates/GB', await createTestServices());
+  await openApp('/rates/GB');
 
   expect(
     await screen.findByText('The Day Subsistence limit in JSP 752, since 1 Apr 2025.'),
@@ -35,7 +35,7 @@ it('says where the UK rate comes from and since when', async () => {
 });
 
 it('sets a custom rate', async () => {
-  await renderApp('/rates/TR', await createTestServices());
+  await openApp('/rates/TR');
 
   await pressButton('Set your own rate');
   await fillField('Daily rate', '41,50');
@@ -45,7 +45,7 @@ it('sets a custom rate', async () => {
 });
 
 it('returns to the table rate when the custom rate is removed', async () => {
-  await renderApp('/rates/DE', await createTestServices(CUSTOM_RATE_SEED));
+  await openApp('/rates/DE', CUSTOM_RATE_SEED);
 
   await pressButton('Remove your rate');
   await pressButton('Remove rate');
@@ -54,7 +54,7 @@ it('returns to the table rate when the custom rate is removed', async () => {
 });
 
 it('starts an event from a country’s page with its rate', async () => {
-  await renderApp('/rates/DE', await createTestServices(CUSTOM_RATE_SEED));
+  await openApp('/rates/DE', CUSTOM_RATE_SEED);
 
   await pressButton('Create event here');
 
@@ -62,7 +62,7 @@ it('starts an event from a country’s page with its rate', async () => {
 });
 
 it('goes back to the Events tab from a page that was opened directly', async () => {
-  await renderApp('/rates/guide', await createTestServices());
+  await openApp('/rates/guide');
 
   await pressButton('Back');
 

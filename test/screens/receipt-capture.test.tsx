@@ -1,20 +1,13 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import {
-  addReceipts,
-  discardForm,
-  listAllFileNames,
-  listReceiptRows,
-  pickFromLibrary,
-  suspendCalls,
-  waitUntilAbsent,
-} from '../claim-form';
-import { fillField, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { addReceipts, discardForm, listReceiptRows, pickFromLibrary } from '../claim-form';
+import { fillField, pressButton, waitUntilAbsent } from '../controls';
+import { openApp } from '../render-app';
+import { listAllFileNames } from '../stored-files';
+import { suspendCalls } from '../suspend-calls';
 
 async function openFilledForm() {
-  const services = await createTestServices();
-  await renderApp('/claims/new', services);
+  const services = await openApp('/claims/new');
   await fillField('Amount', '12');
 
   return services;

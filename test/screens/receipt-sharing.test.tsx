@@ -2,8 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildReceipt } from '@dev/seed/factories';
 
-import { pressButton, renderApp } from '../render-app';
-import { buildJpegBytes, createTestServices } from '../services';
+import { pressButton } from '../controls';
+import { openApp } from '../render-app';
+import { buildJpegBytes } from '../services';
 
 const claim = buildClaim({ date: '2027-01-05', description: 'Hotel' });
 const receipts = ['first.jpg', 'second.jpg'].map((fileName) =>
@@ -11,8 +12,7 @@ const receipts = ['first.jpg', 'second.jpg'].map((fileName) =>
 );
 
 async function viewSecondReceipt() {
-  const services = await createTestServices({ claims: [claim], receipts });
-  await renderApp(`/claims/${claim.id}`, services);
+  const services = await openApp(`/claims/${claim.id}`, { claims: [claim], receipts });
   await pressButton('View receipt 2');
 
   return services;

@@ -2,29 +2,19 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildReceipt } from '@dev/seed/factories';
 
-import {
-  addReceipts,
-  discardForm,
-  listAllFileNames,
-  listClaimRows,
-  listReceiptRows,
-  saveClaim,
-  suspendCalls,
-  waitUntilAbsent,
-} from '../claim-form';
+import { addReceipts, discardForm, listClaimRows, listReceiptRows, saveClaim } from '../claim-form';
+import { fillField, pressButton, waitUntilAbsent } from '../controls';
 import { createMemoryFileStore } from '../fakes';
-import { fillField, pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { openApp, renderApp } from '../render-app';
+import { listAllFileNames } from '../stored-files';
+import { suspendCalls } from '../suspend-calls';
 
 const claim = buildClaim({ status: 'submitted' });
 const receipts = [buildReceipt({ claimId: claim.id }), buildReceipt({ claimId: claim.id })];
 const fileNames = receipts.map((receipt) => receipt.fileName);
 
-async function openClaim() {
-  const services = await createTestServices({ claims: [claim], receipts });
-  await renderApp(`/claims/${claim.id}`, services);
-
-  return services;
+function openClaim() {
+  return openApp(`/claims/${claim.id}`, { claims: [claim], receipts });
 }
 
 async function deleteInViewer(receiptNumber: number) {
@@ -87,7 +77,7 @@ it('applies the receipt changes when a failed save is repeated', async () => {
   services.database.failStatements('COMMIT');
   await pressButton('Save claim');
   await screen.findByText('Couldn’t save');
-  services.database.beforeStatement.mockReset();
+  services.database.clearFailures();
 
   await saveClaim();
 
@@ -107,8 +97,7 @@ it('completes a save when the file of a removed receipt cannot be deleted', asyn
 });
 
 it('writes and navigates once when Save is pressed twice during a slow write', async () => {
-  const services = await createTestServices();
-  const app = await renderApp('/claims/new', services);
+  const services = await openApp('/claims/new');
   await fillField('Amount', '12');
   await addReceipts(services, 2);
   const resumeStatements = suspendCalls(services.database.beforeStatement);
@@ -121,12 +110,11 @@ it('writes and navigates once when Save is pressed twice during a slow write', a
   expect(await listClaimRows(services)).toHaveLength(1);
   expect(listAllFileNames(services)).toHaveLength(2);
   expect(services.playHaptic.mock.calls).toEqual([['success']]);
-  expect(app.getPathname()).toBe('/');
+  expect(screen).toHavePathname('/');
 });
 
 it('opens a receipt after the cache is cleared and the document directory moves', async () => {
-  const services = await createTestServices({ claims: [claim] });
-  await renderApp(`/claims/${claim.id}`, services);
+  const services = await openApp(`/claims/${claim.id}`, { claims: [claim] });
   await addReceipts(services);
   await saveClaim();
   screen.unmount();
@@ -154,8 +142,7 @@ describe('the viewer', () => {
   });
 
   it('closes and deletes the file when the only, unsaved receipt is deleted', async () => {
-    const services = await createTestServices();
-    await renderApp('/claims/new', services);
+    const services = await openApp('/claims/new');
     await addReceipts(services);
 
     await deleteInViewer(1);
@@ -166,7 +153,7 @@ describe('the viewer', () => {
 
   it('says that an image is missing', async () => {
     const seed = { claims: [claim], receipts, missingFileNames: [fileNames[0]] };
-    await renderApp(`/claims/${claim.id}`, await createTestServices(seed));
+    await openApp(`/claims/${claim.id}`, seed);
 
     await pressButton('View receipt 1');
 

@@ -3,15 +3,11 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { buildClaim } from '@dev/seed/factories';
 
 import { editManifest } from '../backup/archives';
-import {
-  createPopulatedServices,
-  exportArchive,
-  listCacheFiles,
-  readStoredRows,
-  stubPickedFile,
-} from '../backup/operations';
-import { pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { createPopulatedServices, exportArchive, readStoredRows } from '../backup/operations';
+import { pressButton, waitUntilAbsent } from '../controls';
+import { stubPickedFile } from '../pickers';
+import { openApp } from '../render-app';
+import { listCacheFiles } from '../stored-files';
 
 let archive: Uint8Array;
 
@@ -22,8 +18,7 @@ beforeAll(async () => {
 });
 
 async function chooseArchive(pickedArchive = archive) {
-  const services = await createTestServices({ claims: [buildClaim({ id: 'old-claim' })] });
-  await renderApp('/backup/restore', services);
+  const services = await openApp('/backup/restore', { claims: [buildClaim({ id: 'old-claim' })] });
   await stubPickedFile(services, pickedArchive);
   await pressButton('Choose backup file');
 
@@ -62,7 +57,7 @@ it('changes nothing when the confirmation is cancelled', async () => {
 
   await pressButton('Cancel');
 
-  await waitFor(() => expect(screen.queryByText('Replace everything?')).toBeNull());
+  await waitUntilAbsent('Replace everything?');
   expect(readStoredRows(services).claims).toMatchObject([{ id: 'old-claim' }]);
 });
 
@@ -96,7 +91,7 @@ it('restores at the second attempt after a failure', async () => {
   services.database.failStatements('insert into "journeys"');
   await confirmRestore();
   await screen.findByText(/Nothing on this phone has changed/);
-  services.database.beforeStatement.mockReset();
+  services.database.clearFailures();
   await stubPickedFile(services, archive);
 
   await pressButton('Choose backup file');

@@ -2,25 +2,25 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildVehicle } from '@dev/seed/factories';
 
-import { pressButton, renderApp } from '../render-app';
-import { createTestServices } from '../services';
+import { pressButton } from '../controls';
+import { openApp } from '../render-app';
 
 const OLD_EXPORT_FLAGS = [['backupExportedAt', '2026-11-28T12:00:00.000Z']];
 
 it('says that no backup has been exported', async () => {
-  await renderApp('/settings', await createTestServices());
+  await openApp('/settings');
 
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
 it('shows the date of the last export', async () => {
-  await renderApp('/settings', await createTestServices({ flags: OLD_EXPORT_FLAGS }));
+  await openApp('/settings', { flags: OLD_EXPORT_FLAGS });
 
   expect(screen.getByText('Last export 28 Nov 2026')).toBeOnTheScreen();
 });
 
 it('shows the rate table’s version', async () => {
-  await renderApp('/settings', await createTestServices());
+  await openApp('/settings');
 
   expect(await screen.findByText('Table 2027-01 · 152 countries')).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ it('shows the rate table’s version', async () => {
 it('counts the vehicles', async () => {
   const vehicles = [buildVehicle(), buildVehicle()];
 
-  await renderApp('/settings', await createTestServices({ vehicles }));
+  await openApp('/settings', { vehicles });
 
   expect(await screen.findByText('2 vehicles')).toBeOnTheScreen();
 });
@@ -43,17 +43,17 @@ it.each([
   ['Appearance', '/appearance'],
   ['About Daysack', '/about'],
 ])('leads from %s to %s', async (label, pathname) => {
-  const app = await renderApp('/settings', await createTestServices());
+  await openApp('/settings');
 
   await pressButton(new RegExp(`^${label}`));
 
   await screen.findByRole('button', { name: /^(Back|Close)$/ });
-  expect(app.getPathname()).toBe(pathname);
+  expect(screen).toHavePathname(pathname);
 });
 
 it('hides the backup reminder when it is dismissed', async () => {
   const seed = { claims: [buildClaim()], flags: OLD_EXPORT_FLAGS };
-  await renderApp('/settings', await createTestServices(seed));
+  await openApp('/settings', seed);
 
   await pressButton('Dismiss backup reminder');
 
@@ -62,7 +62,7 @@ it('hides the backup reminder when it is dismissed', async () => {
 
 it.each(['/', '/settings'])('leads from the backup reminder on %s to the export', async (url) => {
   const seed = { claims: [buildClaim()], flags: OLD_EXPORT_FLAGS };
-  await renderApp(url, await createTestServices(seed));
+  await openApp(url, seed);
 
   await pressButton(/^Time for a backup/);
 
@@ -70,7 +70,7 @@ it.each(['/', '/settings'])('leads from the backup reminder on %s to the export'
 });
 
 it('shows no backup reminder without records', async () => {
-  await renderApp('/settings', await createTestServices({ flags: OLD_EXPORT_FLAGS }));
+  await openApp('/settings', { flags: OLD_EXPORT_FLAGS });
 
   await screen.findByText('None added yet');
 
@@ -78,8 +78,7 @@ it('shows no backup reminder without records', async () => {
 });
 
 it('stores the selected appearance', async () => {
-  const services = await createTestServices();
-  await renderApp('/appearance', services);
+  const services = await openApp('/appearance');
 
   fireEvent.press(screen.getByRole('radio', { name: /^Dark/ }));
 
@@ -94,7 +93,7 @@ it.each([
   /Ministry of Defence, © Crown copyright/,
   /not MOD limits. HM Revenue & Customs, © Crown copyright/,
 ])('states %s on the About screen', async (text) => {
-  await renderApp('/about', await createTestServices());
+  await openApp('/about');
 
   expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp } from '../render-app';
+import { pressButton } from '../controls';
+import { openApp, renderApp } from '../render-app';
 import { createTestServices } from '../services';
 
 it('opens the Events tab', async () => {
-  await renderApp('/', await createTestServices());
+  await openApp('/');
 
   expect(screen.getByRole('tab', { name: 'Events', selected: true })).toBeOnTheScreen();
 });
@@ -47,7 +48,7 @@ it('deletes an API key left by an earlier install', async () => {
 });
 
 it('leads from an unknown link to the Events tab', async () => {
-  await renderApp('/no-such-screen', await createTestServices());
+  await openApp('/no-such-screen');
 
   await pressButton('Go to Events');
 

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { listVehicles } from '@/features/vehicles/queries';
 
-import { fillField, pressButton } from '../render-app';
+import { fillField, pickOption, pressButton } from '../controls';
 import { renderMileage } from '../render-mileage';
-
-async function selectBicycleKind() {
-  await pressButton(/^Kind:/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Bicycle' }));
-}
 
 it('lists each vehicle with its details and journey count', async () => {
   await renderMileage('/vehicles', [{}, {}]);
@@ -23,7 +18,7 @@ it('saves a bicycle after a missing registration was reported', async () => {
   await pressButton('Save vehicle');
   await screen.findByText('Enter the registration for your mileage log');
 
-  await selectBicycleKind();
+  await pickOption('Kind', 'Bicycle');
   await pressButton('Save vehicle');
 
   expect(await screen.findByText('Bicycle · 0 journeys')).toBeOnTheScreen();
@@ -42,7 +37,7 @@ it('shows an edited name in the list', async () => {
 it('warns that another kind changes the relief on existing journeys', async () => {
   await renderMileage('/vehicles/car', [{}]);
 
-  await selectBicycleKind();
+  await pickOption('Kind', 'Bicycle');
 
   expect(screen.getByText('This changes the tax relief on 1 journey')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 import { parseCsv, readExportFile } from '@test/exported-files';
 import { buildJpegBytes, createTestServices } from '@test/services';
+import { listCacheFiles } from '@test/stored-files';
 
 import { loadAuditPack } from './audit-pack';
 import { createPackZip } from './pack-zip';
@@ -75,5 +76,5 @@ it('deletes the staged files when archiving fails', async () => {
 
   await expect(exportEntries(services)).rejects.toThrow('ENOSPC');
 
-  expect(await services.fileStore.listFilePaths(services.fileStore.getCacheUri())).toEqual([]);
+  expect(await listCacheFiles(services)).toEqual([]);
 });

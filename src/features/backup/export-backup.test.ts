@@ -7,10 +7,10 @@ import { readArchiveText, readManifest } from '@test/backup/archives';
 import {
   createPopulatedServices,
   exportArchive,
-  listCacheFiles,
   listTableNames,
   recordReads,
 } from '@test/backup/operations';
+import { listCacheFiles } from '@test/stored-files';
 
 import { exportBackup } from './export-backup';
 import { BACKUP_TABLES } from './tables';

@@ -4,12 +4,12 @@ import { editEntries } from '@test/backup/archives';
 import {
   createPopulatedServices,
   exportArchive,
-  listCacheFiles,
   openArchive,
   readStoredState,
   restoreArchive,
 } from '@test/backup/operations';
 import { createTestServices } from '@test/services';
+import { listCacheFiles } from '@test/stored-files';
 
 const CONTENT = strToU8('content');
 

@@ -3,14 +3,10 @@ import { getReceiptUri } from '@/lib/receipt-uri';
 import { getTemporaryUri } from '@/lib/temporary-files';
 import { buildClaim, buildReaderSettings, buildReceipt } from '@dev/seed/factories';
 import { createFflateArchiver } from '@dev/stand-ins/archiver';
-import {
-  createPopulatedServices,
-  exportArchive,
-  listReceiptFiles,
-  readStoredState,
-  stubPickedFile,
-} from '@test/backup/operations';
+import { createPopulatedServices, exportArchive, readStoredState } from '@test/backup/operations';
 import { createTestDatabase } from '@test/database';
+import { stubPickedFile } from '@test/pickers';
+import { listReceiptFiles } from '@test/stored-files';
 
 import { openBackup } from './open-backup';
 import { restoreBackup } from './restore-backup';

@@ -9,8 +9,6 @@ import { editManifest } from '@test/backup/archives';
 import {
   createPopulatedServices,
   exportArchive,
-  listCacheFiles,
-  listReceiptFiles,
   openArchive,
   readStoredRows,
   readStoredState,
@@ -19,6 +17,7 @@ import {
 } from '@test/backup/operations';
 import { PROPERTY_OPTIONS } from '@test/property';
 import { createTestServices } from '@test/services';
+import { listCacheFiles, listReceiptFiles } from '@test/stored-files';
 
 function writeImage({ fileStore }, fileName: string, bytes: Uint8Array) {
   return fileStore.writeFile(getReceiptUri(fileStore, fileName), bytes);

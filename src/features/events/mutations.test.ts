@@ -1,7 +1,7 @@
 import { claims } from '@/lib/database/schema/claims';
-import { getReceiptsDirectoryUri } from '@/lib/receipt-uri';
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 import { createTestServices } from '@test/services';
+import { listReceiptFiles } from '@test/stored-files';
 
 import { deleteEvent, saveEvent, updateExcludedDates } from './mutations';
 import { findEvent } from './queries';
@@ -16,10 +16,6 @@ const SEED = {
     buildReceipt({ claimId: 'unlinked', fileName: 'unlinked.jpg' }),
   ],
 };
-
-function listReceiptFiles({ fileStore }) {
-  return fileStore.listFileNames(getReceiptsDirectoryUri(fileStore));
-}
 
 it('keeps the days with meals provided when an event is edited', async () => {
   const services = await createTestServices(SEED);

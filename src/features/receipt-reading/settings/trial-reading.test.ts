@@ -1,27 +1,25 @@
 import { buildReaderSettings } from '@dev/seed/factories';
 import { createFakeReader } from '@dev/stand-ins/fake-reader';
-import { buildJpegBytes, createTestServices } from '@test/services';
+import { stubPickedImages } from '@test/pickers';
+import { createTestServices } from '@test/services';
+import { listAllFileNames } from '@test/stored-files';
 
 import { runTrialReading } from './trial-reading';
 
-async function createServices(settings = {}) {
+function createServices(settings = {}) {
   const readerSettings = [buildReaderSettings(settings)];
-  const services = await createTestServices({ readerSettings, apiKey: 'test-key' });
 
-  const pickedUri = services.fileStore.getCacheUri('picked.jpg');
-  await services.fileStore.writeFile(pickedUri, buildJpegBytes('original'));
-  services.imagePicker.pickFromLibrary.mockResolvedValue({ outcome: 'picked', uris: [pickedUri] });
-
-  return services;
+  return createTestServices({ readerSettings, apiKey: 'test-key' });
 }
 
 it.each(['gbp', 'error'] as const)('leaves no file after a reading with mode=%s', async (mode) => {
   const services = await createServices();
+  await stubPickedImages(services);
   services.createReceiptReader.mockReturnValue(createFakeReader(mode, 0));
 
   await runTrialReading(services);
 
-  expect([...services.fileStore.files.keys()]).toEqual([]);
+  expect(listAllFileNames(services)).toEqual([]);
 });
 
 it('resolves to null when the picker is cancelled', async () => {

@@ -1,0 +1,11 @@
+/** Makes calls of `mock` wait, and returns the function that lets them proceed. */
+export function suspendCalls(mock: jest.Mock) {
+  const implementation = mock.getMockImplementation();
+  let resumeCalls: () => void;
+  const resumption = new Promise<void>((resolve) => {
+    resumeCalls = resolve;
+  });
+  mock.mockImplementation((...parameters) => resumption.then(() => implementation(...parameters)));
+
+  return async () => resumeCalls();
+}
