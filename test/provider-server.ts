@@ -20,7 +20,7 @@ export function buildCompletion(content: unknown, messageFields = {}, choiceFiel
   return { choices: [{ index: 0, finish_reason: 'stop', message, ...choiceFields }] };
 }
 
-/** A provider on a loopback port that records each request. It never answers until told how. */
+/** Starts a loopback server that records each request. It responds only after setResponse. */
 export async function startProviderServer() {
   const requests: RecordedRequest[] = [];
   let writeResponse = (_response: ServerResponse) => {};

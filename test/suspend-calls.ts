@@ -1,4 +1,4 @@
-/** Makes calls of `mock` wait, and returns the function that lets them proceed. */
+/** Keeps each call of `mock` pending until the returned function is called. */
 export function suspendCalls(mock: jest.Mock) {
   const implementation = mock.getMockImplementation();
   let resumeCalls: () => void;

@@ -1,6 +1,6 @@
-import { formatDateRange, formatRelativeDate } from './date-format';
+import { TODAY } from '@test/fixed-clock';
 
-const TODAY = '2027-01-08';
+import { formatDateRange, formatRelativeDate } from './date-format';
 
 it.each([
   ['2027-01-05', '2027-01-05', '5 Jan'],

@@ -14,7 +14,7 @@ const status = fc.constantFrom(...CLAIM_STATUSES);
 const timestamp = fc.nat(2_000_000_000).map((seconds) => new Date(seconds * 1000).toISOString());
 const date = fc.nat(547).map((dayOffset) => addCalendarDays('2026-01-01', dayOffset));
 
-function generateText(minLength: number, maxLength: number) {
+function buildTextArbitrary(minLength: number, maxLength: number) {
   const jsonLikeText = fc.constantFrom('null', '007', '1e3', '["a"]', '"\\', "'; --", 'a\0b');
 
   return fc.oneof(
@@ -25,7 +25,7 @@ function generateText(minLength: number, maxLength: number) {
 }
 
 /** The first field is the primary key. */
-function generateRows(fields) {
+function buildRowsArbitrary(fields) {
   const [keyName] = Object.keys(fields);
 
   return fc.uniqueArray(fc.record(fields), {
@@ -35,28 +35,28 @@ function generateRows(fields) {
   });
 }
 
-function generateReference(parents) {
+function buildReferenceArbitrary(parents) {
   return fc.constantFrom(...parents.map((parent) => parent.id));
 }
 
 const parentTables = fc.record({
-  allowanceRates: generateRows({
+  allowanceRates: buildRowsArbitrary({
     countryCode,
     effectiveFrom: date,
-    countryName: generateText(1, 60),
+    countryName: buildTextArbitrary(1, 60),
     dailyRatePence: pence,
     rateLabel: fc.constantFrom(...TABLE_RATE_LABELS),
-    referenceCity: fc.option(generateText(1, 60)),
+    referenceCity: fc.option(buildTextArbitrary(1, 60)),
   }),
-  rateTableInfo: generateText(1, 20).map((version) => [{ id: 1, version, isBuiltIn: false }]),
-  customRates: generateRows({ countryCode, dailyRatePence: pence, updatedAt: timestamp }),
-  taxYearPayments: generateRows({
+  rateTableInfo: buildTextArbitrary(1, 20).map((version) => [{ id: 1, version, isBuiltIn: false }]),
+  customRates: buildRowsArbitrary({ countryCode, dailyRatePence: pence, updatedAt: timestamp }),
+  taxYearPayments: buildRowsArbitrary({
     taxYear: fc.constantFrom('2023-24', '2024-25', '2025-26', '2026-27'),
     otherPaymentsPence: fc.nat(10_000_000),
   }),
-  events: generateRows({
+  events: buildRowsArbitrary({
     id,
-    name: generateText(1, 60),
+    name: buildTextArbitrary(1, 60),
     countryCode,
     startDate: date.map((endDate) => addCalendarDays(endDate, -547)),
     endDate: date,
@@ -66,23 +66,23 @@ const parentTables = fc.record({
     excludedDates: fc.uniqueArray(date),
     createdAt: timestamp,
   }),
-  vehicles: generateRows({
+  vehicles: buildRowsArbitrary({
     id,
-    label: generateText(1, 60),
+    label: buildTextArbitrary(1, 60),
     kind: fc.constantFrom(...VEHICLE_KINDS),
-    registration: fc.option(generateText(1, 15)),
+    registration: fc.option(buildTextArbitrary(1, 15)),
     fuelType: fc.option(fc.constantFrom(...FUEL_TYPES)),
     createdAt: timestamp,
   }),
 });
 
 function addClaims(tables) {
-  return generateRows({
+  return buildRowsArbitrary({
     id,
-    eventId: fc.option(generateReference(tables.events)),
+    eventId: fc.option(buildReferenceArbitrary(tables.events)),
     date,
     category: fc.constantFrom(...CLAIM_CATEGORIES),
-    description: generateText(0, 120),
+    description: buildTextArbitrary(0, 120),
     amountPence: pence,
     status,
     submittedAt: fc.option(timestamp),
@@ -92,9 +92,9 @@ function addClaims(tables) {
 }
 
 function addReceipts(tables) {
-  return generateRows({
+  return buildRowsArbitrary({
     id,
-    claimId: generateReference(tables.claims),
+    claimId: buildReferenceArbitrary(tables.claims),
     width: fc.integer({ min: 1, max: 8000 }),
     height: fc.integer({ min: 1, max: 8000 }),
     aiState: fc.constantFrom('none', 'done', 'failed'),
@@ -110,18 +110,18 @@ function addReceipts(tables) {
 }
 
 function addJourneys(tables) {
-  return generateRows({
+  return buildRowsArbitrary({
     id,
     date,
-    fromLocation: generateText(1, 80),
-    startPostcode: fc.option(generateText(1, 8)),
-    toLocation: generateText(1, 80),
-    endPostcode: fc.option(generateText(1, 8)),
-    purpose: generateText(1, 120),
+    fromLocation: buildTextArbitrary(1, 80),
+    startPostcode: fc.option(buildTextArbitrary(1, 8)),
+    toLocation: buildTextArbitrary(1, 80),
+    endPostcode: fc.option(buildTextArbitrary(1, 8)),
+    purpose: buildTextArbitrary(1, 120),
     distanceTenthsOfMile: fc.integer({ min: 1, max: 200_000 }),
-    vehicleId: generateReference(tables.vehicles),
+    vehicleId: buildReferenceArbitrary(tables.vehicles),
     mmaPencePer100Miles: fc.nat(50_000),
-    eventId: fc.option(generateReference(tables.events)),
+    eventId: fc.option(buildReferenceArbitrary(tables.events)),
     status,
     createdAt: timestamp,
   }).map((journeys) => ({ ...tables, journeys }));

@@ -132,7 +132,7 @@ it('does not try an endpoint without HTTPS', async () => {
   expect(services.createReceiptReader).not.toHaveBeenCalled();
 });
 
-it('says what a trial lacks', async () => {
+it('asks for an API key before a trial', async () => {
   const services = await openSettings({ readerSettings: [buildReaderSettings()] });
 
   await startTrial(services);

@@ -49,13 +49,12 @@ it('offers only the ZIP for 41 receipts, and says why', async () => {
 });
 
 it('opens a claim without a receipt in one press', async () => {
-  const seed = { ...buildSeed(1), receipts: [] };
-  await openApp(PATH, seed);
+  await openApp(PATH, { ...buildSeed(0), claims: [buildClaim({ id: 'lunch', eventId: 'event' })] });
 
   await pressButton(/No receipt/);
 
   await screen.findByRole('button', { name: 'Save claim' });
-  expect(screen).toHavePathname(`/claims/${seed.claims[0].id}`);
+  expect(screen).toHavePathname('/claims/lunch');
 });
 
 it('lists a claim whose receipt file is missing', async () => {

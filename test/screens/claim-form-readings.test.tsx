@@ -40,15 +40,21 @@ it('fills the amount when the user accepts the suggestion', async () => {
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('18.40');
 });
 
-it('sums the totals in pounds and shows a foreign total on its own', async () => {
-  const { services, readImage } = await openForm();
-  readImage.mockResolvedValueOnce({ total: 26.5, currency: 'EUR' });
+describe('two receipts in pounds and one in euros', () => {
+  beforeEach(async () => {
+    const { services, readImage } = await openForm();
+    readImage.mockResolvedValueOnce({ total: 26.5, currency: 'EUR' });
+    await addReceipts(services, 3);
+  });
 
-  await addReceipts(services, 3);
+  it('suggest the sum of the totals in pounds', async () => {
+    expect(await screen.findByText('Covers 2 of 3 receipts')).toBeOnTheScreen();
+    expect(screen.getByText('£36.80')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Covers 2 of 3 receipts')).toBeOnTheScreen();
-  expect(screen.getByText('£36.80')).toBeOnTheScreen();
-  expect(screen.getByText('€26.50')).toBeOnTheScreen();
+  it('show the total in euros separately', async () => {
+    expect(await screen.findByText('€26.50')).toBeOnTheScreen();
+  });
 });
 
 it('saves a manual amount and a failed reading while offline', async () => {

@@ -28,7 +28,7 @@ async function restartApp(services) {
   await renderApp('/', services);
 }
 
-it('reopens the form as typed when the app ends behind the camera', async () => {
+it('reopens the form as typed after the app is terminated while the camera is open', async () => {
   const services = await openFilledForm();
   await openCamera(services);
 
@@ -77,7 +77,7 @@ it('stores no draft once the camera is cancelled', async () => {
   expect(services.flagStore.getFlag('claimFormDraft')).toBeNull();
 });
 
-it('keeps a saved receipt when a draft that outlived its save is discarded', async () => {
+it('keeps a saved receipt when a stale draft of its claim is discarded', async () => {
   const services = await openFilledForm();
   await addReceipts(services);
   const draftJson = services.flagStore.getFlag('claimFormDraft');

@@ -41,6 +41,15 @@ it('saves with no network', async () => {
   expect(await screen.findByRole('heading', { name: 'Ex Sample' })).toBeOnTheScreen();
 });
 
+it('does not wait for a connectivity check during a save', async () => {
+  const { connectivity } = await openCompletedForm();
+  suspendCalls(connectivity.isOffline);
+
+  await pressButton('Save event');
+
+  expect(await screen.findByRole('heading', { name: 'Ex Sample' })).toBeOnTheScreen();
+});
+
 it('saves what was typed on a second attempt after a failure', async () => {
   const { database } = await openCompletedForm();
   database.failStatements('insert into "events"');

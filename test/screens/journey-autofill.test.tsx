@@ -101,8 +101,10 @@ describe('vehicle and MMA rate', () => {
 
     expect(screen.getByLabelText('MMA per mile')).toHaveDisplayValue('0');
   });
+});
 
-  it('selects a vehicle added from the form and keeps what was typed', async () => {
+describe('after a vehicle is added from the form', () => {
+  beforeEach(async () => {
     await openApp('/journeys/new');
     await fillField('Purpose', 'Range day');
 
@@ -110,8 +112,13 @@ describe('vehicle and MMA rate', () => {
     await fillField('Name', 'Fiesta');
     await fillField('Registration', 'ab12 cde');
     await pressButton('Save vehicle');
+  });
 
+  it('selects that vehicle', async () => {
     expect(await screen.findByLabelText('Vehicle: Fiesta')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('Range day');
+  });
+
+  it('keeps what was typed', async () => {
+    expect(await screen.findByLabelText('Purpose')).toHaveDisplayValue('Range day');
   });
 });

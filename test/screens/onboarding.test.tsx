@@ -23,33 +23,49 @@ function findEventsTab() {
   return screen.findByRole('tab', { name: 'Events', selected: true });
 }
 
-it('opens with the independence notice and says that data stays on the phone', async () => {
-  await renderFreshInstall();
+it.each([/not linked to or endorsed by the Ministry of Defence/, /Stays on your phone/])(
+  'states %s on the first step',
+  async (text) => {
+    await renderFreshInstall();
 
-  expect(
-    screen.getByText(/not linked to or endorsed by the Ministry of Defence/),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('Stays on your phone')).toBeOnTheScreen();
-});
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
 
-it('offers AI reading with its consent text, off by default', async () => {
+it('offers AI reading switched off', async () => {
   await renderFreshInstall();
 
   await pressButton('Continue');
 
   expect(screen.getByRole('switch', { name: 'AI receipt reading' })).not.toBeChecked();
+});
+
+it('shows the consent text with the AI reading switch', async () => {
+  await renderFreshInstall();
+
+  await pressButton('Continue');
+
   expect(screen.getByText(/sensitive location or activity/)).toBeOnTheScreen();
 });
 
 it('leads to the Events tab, with no history', async () => {
-  const services = await renderFreshInstall();
+  await renderFreshInstall();
 
   await pressButton('Continue');
   await pressButton('Get started');
 
   expect(await findEventsTab()).toBeOnTheScreen();
   expect(router.canGoBack()).toBe(false);
-  expect(services.flagStore.getFlag('onboardedAt')).toBe(NOW);
+});
+
+it('records the time of completion', async () => {
+  const { flagStore } = await renderFreshInstall();
+
+  await pressButton('Continue');
+  await pressButton('Get started');
+
+  await findEventsTab();
+  expect(flagStore.getFlag('onboardedAt')).toBe(NOW);
 });
 
 it('records consent when AI reading is switched on', async () => {

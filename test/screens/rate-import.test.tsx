@@ -43,7 +43,7 @@ it('restores the built-in table', async () => {
   expect(await screen.findByText('152 countries')).toBeOnTheScreen();
 });
 
-it('names the row and the field of a bad file', async () => {
+it('names the row and the field of an invalid file', async () => {
   await importFile(buildRateFile('twelve'));
 
   expect(await screen.findByText(/Row 1 needs “dailyRate”/)).toBeOnTheScreen();

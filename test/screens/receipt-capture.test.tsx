@@ -24,7 +24,7 @@ it('links to the system settings when the camera is denied', async () => {
   expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
-it('explains a refused library', async () => {
+it('explains a denied library permission', async () => {
   const services = await openFilledForm();
   services.imagePicker.pickFromLibrary.mockResolvedValue({ outcome: 'denied' });
 
@@ -65,19 +65,30 @@ it('adds the other images when one is unreadable', async () => {
   expect(screen.getByText('2 of 10')).toBeOnTheScreen();
 });
 
-it('keeps the form and leaves no file when the disk fills during an import', async () => {
-  const services = await openFilledForm();
-  services.fileStore.moveFile = jest.fn().mockRejectedValue(new Error('ENOSPC'));
-  services.fileStore.getFreeBytes = jest
-    .fn()
-    .mockResolvedValueOnce(1024 ** 3)
-    .mockResolvedValue(0);
+describe('when the disk fills during an import', () => {
+  let services;
 
-  await addReceipts(services);
+  beforeEach(async () => {
+    services = await openFilledForm();
+    jest.spyOn(services.fileStore, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
+    jest
+      .spyOn(services.fileStore, 'getFreeBytes')
+      .mockResolvedValueOnce(1024 ** 3)
+      .mockResolvedValue(0);
+    await addReceipts(services);
+  });
 
-  expect(screen.getByText(/out of space/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
-  expect(listAllFileNames(services)).toEqual([]);
+  it('says that the phone is out of space', () => {
+    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+  });
+
+  it('keeps what was typed', () => {
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
+  });
+
+  it('leaves no file', () => {
+    expect(listAllFileNames(services)).toEqual([]);
+  });
 });
 
 it('limits the library selection to the remaining capacity', async () => {
@@ -89,14 +100,22 @@ it('limits the library selection to the remaining capacity', async () => {
   expect(services.imagePicker.pickFromLibrary).toHaveBeenLastCalledWith(7);
 });
 
-it('stops at ten receipts and names the limit', async () => {
+it('stores only ten of twelve picked images', async () => {
+  const services = await openFilledForm();
+
+  await addReceipts(services, 12);
+
+  await screen.findByText('10 of 10');
+  expect(listAllFileNames(services)).toHaveLength(10);
+});
+
+it('replaces Add receipt with the limit at ten receipts', async () => {
   const services = await openFilledForm();
 
   await addReceipts(services, 12);
 
   expect(await screen.findByText(/holds up to 10 receipts/)).toBeOnTheScreen();
   expect(screen.queryByText('Add receipt')).toBeNull();
-  expect(listAllFileNames(services)).toHaveLength(10);
 });
 
 it('saves an image that is still being resized when Save is pressed', async () => {

@@ -10,8 +10,8 @@ import { listAllFileNames } from '../stored-files';
 import { suspendCalls } from '../suspend-calls';
 
 const claim = buildClaim({ status: 'submitted' });
-const receipts = [buildReceipt({ claimId: claim.id }), buildReceipt({ claimId: claim.id })];
-const fileNames = receipts.map((receipt) => receipt.fileName);
+const fileNames = ['first.jpg', 'second.jpg'];
+const receipts = fileNames.map((fileName) => buildReceipt({ claimId: claim.id, fileName }));
 
 function openClaim() {
   return openApp(`/claims/${claim.id}`, { claims: [claim], receipts });
@@ -141,18 +141,25 @@ describe('the viewer', () => {
     expect(await screen.findByText(/until 8 Jan 2029/)).toBeOnTheScreen();
   });
 
-  it('closes and deletes the file when the only, unsaved receipt is deleted', async () => {
+  it('closes when its only receipt is deleted', async () => {
+    await addReceipts(await openApp('/claims/new'));
+
+    await deleteInViewer(1);
+
+    expect(await screen.findByText('0 of 10')).toBeOnTheScreen();
+  });
+
+  it('deletes the file of an unsaved receipt immediately', async () => {
     const services = await openApp('/claims/new');
     await addReceipts(services);
 
     await deleteInViewer(1);
 
-    expect(await screen.findByText('0 of 10')).toBeOnTheScreen();
     expect(listAllFileNames(services)).toEqual([]);
   });
 
   it('says that an image is missing', async () => {
-    const seed = { claims: [claim], receipts, missingFileNames: [fileNames[0]] };
+    const seed = { claims: [claim], receipts, missingFileNames: ['first.jpg'] };
     await openApp(`/claims/${claim.id}`, seed);
 
     await pressButton('View receipt 1');

@@ -30,11 +30,18 @@ async function confirmRestore() {
   await pressButton('Replace everything');
 }
 
-it('gives the backup’s date, and its counts beside the phone’s', async () => {
+it('shows the backup’s date', async () => {
   await chooseArchive();
 
   expect(await screen.findByText('12 Dec 2026')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Claims: 1 on this phone, 2 in the backup')).toBeOnTheScreen();
+});
+
+it('shows the backup’s counts beside the phone’s', async () => {
+  await chooseArchive();
+
+  expect(
+    await screen.findByLabelText('Claims: 1 on this phone, 2 in the backup'),
+  ).toBeOnTheScreen();
 });
 
 it('reports an image that was already missing before the confirmation', async () => {

@@ -5,7 +5,7 @@ import { listVehicles } from '@/features/vehicles/queries';
 import { fillField, pickOption, pressButton } from '../controls';
 import { renderMileage } from '../render-mileage';
 
-it('lists each vehicle with its details and journey count', async () => {
+it('lists a vehicle with its details and journey count', async () => {
   await renderMileage('/vehicles', [{}, {}]);
 
   expect(await screen.findByText('AB12 CDE · Petrol · 2 journeys')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { assert, integer, property } from 'fast-check';
+import fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '@test/property';
 
@@ -22,10 +22,10 @@ it.each([
 });
 
 it('fits the whole of any image within one page', () => {
-  const edgeArbitrary = integer({ min: 100, max: 20_000 });
+  const edgeArbitrary = fc.integer({ min: 100, max: 20_000 });
 
-  assert(
-    property(edgeArbitrary, edgeArbitrary, (width, height) => {
+  fc.assert(
+    fc.property(edgeArbitrary, edgeArbitrary, (width, height) => {
       const layout = getImageLayout({ width, height });
 
       expect(layout.width * layout.columnCount).toBeLessThanOrEqual(600);

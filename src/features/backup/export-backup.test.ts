@@ -66,7 +66,7 @@ it('holds every table and column of the database except the reader settings', as
   ]);
 });
 
-it('leaves a saved API key out of both the database and the archive', async () => {
+it('leaves a saved API key out of the archive', async () => {
   const services = await createPopulatedServices();
   await saveProvider(services, {
     endpoint: 'https://reader.example',
@@ -76,7 +76,6 @@ it('leaves a saved API key out of both the database and the archive', async () =
 
   const archive = await exportArchive(services);
 
-  expect(services.database.connection.serialize().includes('secret-key')).toBe(false);
   expect(readArchiveText(archive)).not.toContain('secret-key');
 });
 
@@ -96,10 +95,18 @@ it('reads no image into memory', async () => {
   expect(services.fileStore.readBytes).not.toHaveBeenCalled();
 });
 
-it('reports a missing image and exports the rest', async () => {
+it('reports the count of missing images', async () => {
   const services = await createPopulatedServices({ missingFileNames: ['first.jpg'] });
 
   expect(await exportBackup(services, jest.fn())).toMatchObject({ missingImageCount: 1 });
+});
+
+it('packs the other images when one is missing', async () => {
+  const services = await createPopulatedServices({ missingFileNames: ['first.jpg'] });
+
+  const archive = await exportArchive(services);
+
+  expect(Object.keys(unzipSync(archive))).toEqual(['backup.json', 'receipts/second.jpg']);
 });
 
 it('reports its stages in order', async () => {

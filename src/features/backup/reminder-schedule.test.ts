@@ -14,7 +14,7 @@ it.each([
   [{ dismissedAt: DAYS_AGO_29 }, false],
   [{ dismissedAt: DAYS_AGO_30 }, true],
   [{ dismissedAt: DAYS_AGO_30, exportedAt: DAYS_AGO_29 }, false],
-])('is due 30 days after the latest of %j: %s', (overrides, expected) => {
+])('counts 30 days from the latest timestamp: %j gives isDue=%s', (overrides, expected) => {
   const history = { onboardedAt: YEAR_AGO, exportedAt: null, dismissedAt: null, ...overrides };
 
   expect(isReminderDue(history, TODAY)).toBe(expected);

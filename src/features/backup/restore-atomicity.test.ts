@@ -19,7 +19,7 @@ let archive: Uint8Array;
 let oldState;
 let newState;
 /** The name of each file operation and SQL statement of an uninterrupted restore. */
-const steps: string[] = [];
+const stepNames: string[] = [];
 
 const oldSeed = {
   events: [],
@@ -97,8 +97,8 @@ function listTemporaryFiles({ fileStore }) {
 }
 
 function splitStepIndexes() {
-  const stepIndexes = [...steps.keys()];
-  const committedIndex = steps.indexOf('COMMIT') + 1;
+  const stepIndexes = [...stepNames.keys()];
+  const committedIndex = stepNames.indexOf('COMMIT') + 1;
 
   return {
     uncommitted: stepIndexes.slice(0, committedIndex),
@@ -111,12 +111,14 @@ beforeAll(async () => {
 
   const target = await createTarget();
   oldState = readStoredState(target);
-  await restoreWithHook(target, (_, name) => steps.push(name));
+  await restoreWithHook(target, (_, name) => stepNames.push(name));
   newState = readStoredState(target);
 });
 
 it('intercepts both file operations and SQL statements', () => {
-  expect(steps).toEqual(expect.arrayContaining(['writeFile', 'moveFile', 'COMMIT', 'deleteFile']));
+  expect(stepNames).toEqual(
+    expect.arrayContaining(['writeFile', 'moveFile', 'COMMIT', 'deleteFile']),
+  );
 });
 
 it('rejects and keeps only the old records and images when a step up to the commit fails', async () => {

@@ -6,7 +6,7 @@ import { listReceiptFiles } from '@test/stored-files';
 import { deleteEvent, saveEvent, updateExcludedDates } from './mutations';
 import { findEvent } from './queries';
 
-const EVENT = buildEvent({ excludedDates: ['2027-01-05'] });
+const EVENT = buildEvent({ excludedDates: ['2027-01-05'], createdAt: '2026-12-01T09:00:00.000Z' });
 
 const SEED = {
   events: [EVENT],
@@ -17,7 +17,7 @@ const SEED = {
   ],
 };
 
-it('keeps the days with meals provided when an event is edited', async () => {
+it('keeps excludedDates and createdAt when an event is edited', async () => {
   const services = await createTestServices(SEED);
   const { id, excludedDates, createdAt, ...input } = EVENT;
 
@@ -25,8 +25,8 @@ it('keeps the days with meals provided when an event is edited', async () => {
 
   expect(await findEvent(services.database, id)).toMatchObject({
     name: 'Renamed',
-    excludedDates,
-    createdAt,
+    excludedDates: ['2027-01-05'],
+    createdAt: '2026-12-01T09:00:00.000Z',
   });
 });
 
@@ -69,7 +69,7 @@ describe('deleteEvent', () => {
     const services = await createTestServices(SEED);
     services.database.failStatements('delete from "events"');
 
-    await Promise.allSettled([deleteEvent(services, EVENT.id)]);
+    await expect(deleteEvent(services, EVENT.id)).rejects.toThrow();
 
     expect(await listReceiptFiles(services)).toEqual(['linked.jpg', 'unlinked.jpg']);
   });

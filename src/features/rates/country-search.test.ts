@@ -16,14 +16,16 @@ it.each([
   ['uae', 'AE'],
   ['ger', 'DE'],
   ['keyna', 'KE'],
-])('puts the right country first for %j', (searchText, expectedCode) => {
+])('for %j, ranks %s first', (searchText, expectedCode) => {
   expect(searchCountries(searchText)[0]?.code).toBe(expectedCode);
 });
 
-it.each(['name', 'code'])('puts every country first for its own %s', (key) => {
-  const misranked = COUNTRIES.filter((country) => searchCountries(country[key])[0] !== country);
+it.each(['name', 'code'])('ranks every country first for its own %s', (key) => {
+  const misrankedCountries = COUNTRIES.filter(
+    (country) => searchCountries(country[key])[0] !== country,
+  );
 
-  expect(misranked.map((country) => country[key])).toEqual([]);
+  expect(misrankedCountries.map((country) => country[key])).toEqual([]);
 });
 
 it('finds nothing for unrelated text', () => {

@@ -112,7 +112,7 @@ describe('replaceRateTable', () => {
     const database = await createDatabaseWithRates();
     database.failStatements('insert into "rate_table_info"');
 
-    await Promise.allSettled([replaceRateTable(database, IMPORTED_TABLE)]);
+    await expect(replaceRateTable(database, IMPORTED_TABLE)).rejects.toThrow();
 
     expect(await getRateTableSummary(database)).toEqual(BUILT_IN_SUMMARY);
   });

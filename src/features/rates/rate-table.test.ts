@@ -27,7 +27,7 @@ function buildFile(...rowOverrides: object[]) {
 }
 
 it.each([
-  ['nothing unusual', buildFile({})],
+  ['the documented layout', buildFile({})],
   ['a byte order mark', `\uFEFF${buildFile({})}`],
   ['CRLF line endings', buildFile({}).replaceAll('\n', '\r\n')],
 ])('reads a file with %s', (_description, text) => {

@@ -7,8 +7,8 @@ import { buildCompletion, installNodeFetch, startProviderServer } from '@test/pr
 import { createHttpReceiptReader } from './http-reader';
 
 const IMAGE_URI = 'file:///receipt.jpg';
-const ANSWER = '{"total": 18.4, "currency": "GBP"}';
-const WRONG_ANSWER = '{"total": 99, "currency": "USD"}';
+const READING_JSON = '{"total": 18.4, "currency": "GBP"}';
+const OTHER_READING_JSON = '{"total": 99, "currency": "USD"}';
 
 let server;
 
@@ -28,22 +28,28 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 it.each([
-  ['JSON', buildCompletion(ANSWER)],
-  ['fenced JSON', buildCompletion(`\`\`\`json\n${ANSWER}\n\`\`\``)],
-  ['JSON within prose', buildCompletion(`Here is the {result}: ${ANSWER}. Anything else?`)],
+  ['JSON', buildCompletion(READING_JSON)],
+  ['fenced JSON', buildCompletion(`\`\`\`json\n${READING_JSON}\n\`\`\``)],
+  ['JSON within prose', buildCompletion(`Here is the {result}: ${READING_JSON}. Anything else?`)],
   [
     'only the text parts of an array',
     buildCompletion([
-      { type: 'thinking', text: WRONG_ANSWER },
+      { type: 'thinking', text: OTHER_READING_JSON },
       { type: 'image_url', image_url: {} },
       { type: 'text', text: '{"total": 18.4,' },
       { type: 'text', text: ' "currency": "GBP"}' },
     ]),
   ],
-  ['the answer after a think block', buildCompletion(`<think>${WRONG_ANSWER}</think>${ANSWER}`)],
-  ['the answer beside a reasoning field', buildCompletion(ANSWER, { reasoning: WRONG_ANSWER })],
+  [
+    'the JSON after a think block',
+    buildCompletion(`<think>${OTHER_READING_JSON}</think>${READING_JSON}`),
+  ],
+  [
+    'the JSON beside a reasoning field',
+    buildCompletion(READING_JSON, { reasoning: OTHER_READING_JSON }),
+  ],
   ['a numeric string', buildCompletion('{"total": "18.40", "currency": "GBP"}')],
-  ['a body with error=null', { ...buildCompletion(ANSWER), error: null }],
+  ['a body with error=null', { ...buildCompletion(READING_JSON), error: null }],
 ])('reads %s', async (_title, body) => {
   server.setResponse(200, body);
 
@@ -53,13 +59,13 @@ it.each([
 it.each([
   ['null content', buildCompletion(null)],
   ['empty content', buildCompletion('')],
-  ['a refusal', buildCompletion(ANSWER, { refusal: 'I cannot help with that.' })],
+  ['a refusal', buildCompletion(READING_JSON, { refusal: 'I cannot help with that.' })],
   ['no choices', { id: 'completion-1' }],
   ['an empty list of choices', { choices: [] }],
-  ['finish_reason=length', buildCompletion(ANSWER, {}, { finish_reason: 'length' })],
-  ['HTML', `<html><body>Sign in to the Wi-Fi ${ANSWER}</body></html>`],
-  ['a total only in a think block', buildCompletion(`<think>${ANSWER}</think>`)],
-  ['a total only in a reasoning field', buildCompletion('', { reasoning_content: ANSWER })],
+  ['finish_reason=length', buildCompletion(READING_JSON, {}, { finish_reason: 'length' })],
+  ['HTML', `<html><body>Sign in to the Wi-Fi ${READING_JSON}</body></html>`],
+  ['a total only in a think block', buildCompletion(`<think>${READING_JSON}</think>`)],
+  ['a total only in a reasoning field', buildCompletion('', { reasoning_content: READING_JSON })],
   ['total=null', buildCompletion('{"total": null, "currency": "GBP"}')],
   ['total=0', buildCompletion('{"total": 0, "currency": "GBP"}')],
   ['a negative total', buildCompletion('{"total": -5, "currency": "GBP"}')],
@@ -119,7 +125,7 @@ it.each([301, 302, 307, 308])('does not follow a redirect with status=%i', async
 });
 
 it('does not repeat a /chat/completions suffix', async () => {
-  server.setResponse(200, buildCompletion(ANSWER));
+  server.setResponse(200, buildCompletion(READING_JSON));
 
   await readImage(`${server.endpoint}/chat/completions`);
 
@@ -139,17 +145,17 @@ describe('timeout', () => {
 
   afterEach(() => jest.useRealTimers());
 
-  it('accepts an answer just inside 20 seconds', async () => {
+  it('accepts a response that arrives after 19.999 seconds', async () => {
     const reading = readImage();
     const response = await server.waitForRequest();
 
     jest.advanceTimersByTime(19_999);
-    response.end(JSON.stringify(buildCompletion(ANSWER)));
+    response.end(JSON.stringify(buildCompletion(READING_JSON)));
 
     await expect(reading).resolves.toEqual({ total: 18.4, currency: 'GBP' });
   });
 
-  it('closes the connection after 20 seconds without an answer', async () => {
+  it('closes the connection after 20 seconds without a response', async () => {
     const reading = readImage();
     const connectionClosed = once(await server.waitForRequest(), 'close');
 
@@ -159,7 +165,7 @@ describe('timeout', () => {
     await connectionClosed;
   });
 
-  it('gives up after 20 seconds when fetch ignores the abort signal', async () => {
+  it('times out after 20 seconds when fetch ignores the abort signal', async () => {
     jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
     const rejection = readImage().catch((error) => error);
 
@@ -168,7 +174,7 @@ describe('timeout', () => {
     expect(await rejection).toMatchObject({ reason: 'timeout' });
   });
 
-  it('does not extend the 20 seconds when part of the body arrives', async () => {
+  it('does not extend the timeout when part of the body arrives', async () => {
     const reading = readImage();
     const response = await server.waitForRequest();
 

@@ -6,14 +6,14 @@ import { buildCompletion } from '@test/provider-server';
 import { ReaderError } from './reader-error';
 import { parseReaderResponse } from './reader-response';
 
-const ANSWER = '{"total": 18.4, "currency": "GBP"}';
+const READING_JSON = '{"total": 18.4, "currency": "GBP"}';
 
 it.each([
   ['a lower-case currency', '{"total": 18.4, "currency": " gbp "}'],
   ['a decimal comma', '{"total": "18,40", "currency": "GBP"}'],
   ['nested line items', '{"items": [{"total": 3}], "total": 18.4, "currency": "GBP"}'],
-  ['a think block without its opening tag', `Maybe {"total": 3}?</think>${ANSWER}`],
-  ['the same answer twice', `${ANSWER} In JSON: ${ANSWER}`],
+  ['a think block without its opening tag', `Maybe {"total": 3}?</think>${READING_JSON}`],
+  ['the same JSON twice', `${READING_JSON} In JSON: ${READING_JSON}`],
 ])('reads content with %s', (_title, content) => {
   expect(parseReaderResponse(buildCompletion(content))).toEqual({ total: 18.4, currency: 'GBP' });
 });
@@ -25,8 +25,8 @@ it('accepts a GBP total of exactly 100,000', () => {
 });
 
 it.each([
-  ['two different totals', `${ANSWER} or {"total": 20, "currency": "GBP"}`],
-  ['an unclosed think block', `<think>${ANSWER}`],
+  ['two different totals', `${READING_JSON} or {"total": 20, "currency": "GBP"}`],
+  ['an unclosed think block', `<think>${READING_JSON}`],
   ['truncated JSON around a line item', '{"items": [{"total": 3}], "tot'],
   ['an ambiguous separator', '{"total": "1,234", "currency": "EUR"}'],
   ['a total below one hundredth', '{"total": 0.001, "currency": "EUR"}'],

@@ -14,7 +14,7 @@ function runFailingTransaction(database) {
 it('rolls back a transaction that throws', async () => {
   const { database } = await createTestServices();
 
-  await Promise.allSettled([runFailingTransaction(database)]);
+  await expect(runFailingTransaction(database)).rejects.toThrow();
 
   expect(await database.$count(claims)).toBe(0);
 });
@@ -59,5 +59,8 @@ it.each([
 ])('refuses a claim with %j', async (overrides) => {
   const { database } = await createTestServices();
 
-  await expect(insertRows(database, claims, [buildClaim(overrides)])).rejects.toBeDefined();
+  await expect(insertRows(database, claims, [buildClaim(overrides)])).rejects.toHaveProperty(
+    'cause.code',
+    expect.stringMatching(/^SQLITE_CONSTRAINT/),
+  );
 });

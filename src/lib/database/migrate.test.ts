@@ -25,9 +25,9 @@ it('applies each migration once', async () => {
 it('applies no part of a migration that fails', async () => {
   const database = createTestDatabase();
 
-  await Promise.allSettled([
+  await expect(
     migrateDatabase(database, [FIRST_MIGRATION, [...SECOND_MIGRATION, 'invalid sql']]),
-  ]);
+  ).rejects.toThrow();
 
   expect(listNotes(database)).toEqual([]);
 });
@@ -42,7 +42,9 @@ it('refuses a newer schema', async () => {
 });
 
 it('bundles every generated migration', () => {
-  const generated = readMigrationFiles({ migrationsFolder: 'src/lib/database/migrations' });
+  const generatedMigrations = readMigrationFiles({
+    migrationsFolder: 'src/lib/database/migrations',
+  });
 
-  expect(bundledMigrations).toEqual(generated.map((migration) => migration.sql));
+  expect(bundledMigrations).toEqual(generatedMigrations.map((migration) => migration.sql));
 });

@@ -1,4 +1,4 @@
-import { assert, property, string } from 'fast-check';
+import fc from 'fast-check';
 
 import { parseCsv } from '@test/exported-files';
 import { PROPERTY_OPTIONS } from '@test/property';
@@ -18,20 +18,24 @@ it('writes only the header for no rows', () => {
   expect(buildCsv(COLUMNS, [])).toBe('Text,Count');
 });
 
-it.each(['=1+1', '+44 20', '-5', '@SUM(A1)', '\t=1', '=1+1\nsecond line'])(
-  'writes the formula %j as text',
-  (formula) => {
-    const [row] = parseCsv(buildCsv(COLUMNS, [formula]));
+it.each([
+  ['=1+1', "'=1+1"],
+  ['+44 20', "'+44 20"],
+  ['-5', "'-5"],
+  ['@SUM(A1)', "'@SUM(A1)"],
+  ['\t=1', "'\t=1"],
+  ['=1+1\nsecond line', "'=1+1\nsecond line"],
+])('writes the formula %j as the text %j', (formula, expectedText) => {
+  const [row] = parseCsv(buildCsv(COLUMNS, [formula]));
 
-    expect(row.Text).toBe(`'${formula}`);
-  },
-);
+  expect(row.Text).toBe(expectedText);
+});
 
 it('preserves any other text in one cell', () => {
-  const cellArbitrary = string({ unit: 'binary-ascii' }).map((suffix) => `é${suffix}`);
+  const cellArbitrary = fc.string({ unit: 'binary-ascii' }).map((suffix) => `é${suffix}`);
 
-  assert(
-    property(cellArbitrary, (text) => {
+  fc.assert(
+    fc.property(cellArbitrary, (text) => {
       expect(parseCsv(buildCsv(COLUMNS, [text]))).toEqual([{ Text: text, Count: '1' }]);
     }),
     PROPERTY_OPTIONS,

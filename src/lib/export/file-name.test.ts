@@ -1,4 +1,4 @@
-import { assert, property, string } from 'fast-check';
+import fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '@test/property';
 
@@ -22,8 +22,8 @@ it('truncates a title of four-byte letters to fit 255 bytes', () => {
 });
 
 it('leaves no reserved character in any name', () => {
-  assert(
-    property(string({ unit: 'binary-ascii' }), (title) => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary-ascii' }), (title) => {
       expect(buildFileName(`Pack ${title}`, 'zip')).toMatch(/^Pack(-[A-Za-z\d]+)*\.zip$/);
     }),
     PROPERTY_OPTIONS,

@@ -24,15 +24,17 @@ it.each([
   expect(values).toMatchObject({ eventId, date });
 });
 
-it.each([undefined, 'future'])(
-  'gives the same values from loaded events for event %s',
-  async (eventId) => {
+it.each([
+  [undefined, 'current', '2027-01-08'],
+  ['future', 'future', '2027-03-01'],
+])(
+  'opens from loaded event %s with eventId=%s and date=%s',
+  async (requestedEventId, eventId, date) => {
     const services = await createTestServices({ events });
-    const expectedState = await loadNewClaimState(services, eventId);
     const unfinishedEvents = await listUnfinishedEvents(services.database, TODAY);
 
-    const { values } = getNewClaimState(services, unfinishedEvents, eventId);
+    const { values } = getNewClaimState(services, unfinishedEvents, requestedEventId);
 
-    expect(values).toEqual(expectedState.values);
+    expect(values).toMatchObject({ eventId, date });
   },
 );

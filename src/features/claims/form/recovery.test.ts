@@ -1,7 +1,9 @@
 import { receipts } from '@/lib/database/schema/receipts';
 import { getReceiptsDirectoryUri, getReceiptUri } from '@/lib/receipt-uri';
 import { buildClaim, buildReceipt } from '@dev/seed/factories';
+import { writePickedImages } from '@test/pickers';
 import { createTestServices } from '@test/services';
+import { listAllFileNames } from '@test/stored-files';
 
 import { writeFormDraft } from './form-draft';
 import { loadClaimState, loadNewClaimState } from './initial-state';
@@ -80,14 +82,14 @@ it('deletes nothing when the rows cannot be read', async () => {
   expect(await listFileNamesAfterCleanup(services)).toEqual(['saved.jpg']);
 });
 
-it.each([[[]], [[['claimFormDraft', '{"claimId":']]]])(
-  'deletes leftover picker originals with flags=%j',
-  async (flags) => {
-    const services = await createTestServices({ flags });
-    await services.fileStore.writeFile(services.fileStore.getCacheUri('ImagePicker', 'a.jpg'), '');
+it.each([
+  ['no draft', []],
+  ['a truncated draft', [['claimFormDraft', '{"claimId":']]],
+])('clears the image picker’s cache when there is %s', async (_draftState, flags) => {
+  const services = await createTestServices({ flags });
+  await writePickedImages(services);
 
-    await recoverInterruptedWork(services);
+  await recoverInterruptedWork(services);
 
-    expect(services.fileStore.files.size).toBe(0);
-  },
-);
+  expect(listAllFileNames(services)).toEqual([]);
+});

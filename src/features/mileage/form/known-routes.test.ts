@@ -17,13 +17,13 @@ const BLANK_LOCATION = { name: '', postcode: '' };
 
 describe('findKnownDistance', () => {
   it.each([
-    ['the same route', {}, 440],
-    ['the reverse route', reverseRoute(ROUTE), 440],
-    ['another case and spacing', { toLocation: ' brize  norton', endPostcode: 'ox183lx' }, 440],
-    ['a blank or incomplete postcode', { startPostcode: '', endPostcode: 'OX1' }, 440],
-    ['another postcode', { startPostcode: 'SP9 7AA' }, null],
-    ['another destination', { toLocation: 'Brize' }, null],
-  ])('handles %s', (_description, overrides, expected) => {
+    ['the same route', 440, {}],
+    ['the reverse route', 440, reverseRoute(ROUTE)],
+    ['another case and spacing', 440, { toLocation: ' brize  norton', endPostcode: 'ox183lx' }],
+    ['a blank or incomplete postcode', 440, { startPostcode: '', endPostcode: 'OX1' }],
+    ['another postcode', null, { startPostcode: 'SP9 7AA' }],
+    ['another destination', null, { toLocation: 'Brize' }],
+  ])('for %s, returns %p', (_description, expected, overrides) => {
     expect(findKnownDistance([ROUTE], { ...ROUTE, ...overrides })).toBe(expected);
   });
 
