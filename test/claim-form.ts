@@ -34,3 +34,10 @@ export async function discardForm() {
   await pressButton('Discard');
   await waitUntilAbsent('Save claim');
 }
+
+export async function deleteReceipt(receiptNumber: number) {
+  await pressButton(`View receipt ${receiptNumber}`);
+  await pressButton('Delete receipt');
+  await pressButton('Delete');
+  await waitUntilAbsent('Delete this receipt?');
+}

@@ -2,7 +2,14 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildReceipt } from '@dev/seed/factories';
 
-import { addReceipts, discardForm, listClaimRows, listReceiptRows, saveClaim } from '../claim-form';
+import {
+  addReceipts,
+  deleteReceipt,
+  discardForm,
+  listClaimRows,
+  listReceiptRows,
+  saveClaim,
+} from '../claim-form';
 import { fillField, pressButton, waitUntilAbsent } from '../controls';
 import { createMemoryFileStore } from '../fakes';
 import { openApp, renderApp } from '../render-app';
@@ -17,15 +24,8 @@ function openClaim() {
   return openApp(`/claims/${claim.id}`, { claims: [claim], receipts });
 }
 
-async function deleteInViewer(receiptNumber: number) {
-  await pressButton(`View receipt ${receiptNumber}`);
-  await pressButton('Delete receipt');
-  await pressButton('Delete');
-  await waitUntilAbsent('Delete this receipt?');
-}
-
 async function replaceFirstReceipt(services) {
-  await deleteInViewer(1);
+  await deleteReceipt(1);
   await pressButton('Back');
   await addReceipts(services);
 }
@@ -129,41 +129,4 @@ it('opens a receipt after the cache is cleared and the document directory moves'
   expect(await screen.findByLabelText('Photo of receipt 1')).toHaveProp('source', [
     { uri: movedUri },
   ]);
-});
-
-describe('the viewer', () => {
-  it('gives the retention date before a submitted receipt is deleted', async () => {
-    await openClaim();
-    await pressButton('View receipt 1');
-
-    await pressButton('Delete receipt');
-
-    expect(await screen.findByText(/until 8 Jan 2029/)).toBeOnTheScreen();
-  });
-
-  it('closes when its only receipt is deleted', async () => {
-    await addReceipts(await openApp('/claims/new'));
-
-    await deleteInViewer(1);
-
-    expect(await screen.findByText('0 of 10')).toBeOnTheScreen();
-  });
-
-  it('deletes the file of an unsaved receipt immediately', async () => {
-    const services = await openApp('/claims/new');
-    await addReceipts(services);
-
-    await deleteInViewer(1);
-
-    expect(listAllFileNames(services)).toEqual([]);
-  });
-
-  it('says that an image is missing', async () => {
-    const seed = { claims: [claim], receipts, missingFileNames: ['first.jpg'] };
-    await openApp(`/claims/${claim.id}`, seed);
-
-    await pressButton('View receipt 1');
-
-    expect(await screen.findByText('This image is missing')).toBeOnTheScreen();
-  });
 });

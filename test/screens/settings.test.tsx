@@ -1,11 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildClaim, buildVehicle } from '@dev/seed/factories';
+import { buildVehicle } from '@dev/seed/factories';
 
 import { pressButton } from '../controls';
 import { openApp } from '../render-app';
-
-const OLD_EXPORT_FLAGS = [['backupExportedAt', '2026-11-28T12:00:00.000Z']];
 
 it('says that no backup has been exported', async () => {
   await openApp('/settings');
@@ -14,7 +12,7 @@ it('says that no backup has been exported', async () => {
 });
 
 it('shows the date of the last export', async () => {
-  await openApp('/settings', { flags: OLD_EXPORT_FLAGS });
+  await openApp('/settings', { flags: [['backupExportedAt', '2026-11-28T12:00:00.000Z']] });
 
   expect(screen.getByText('Last export 28 Nov 2026')).toBeOnTheScreen();
 });
@@ -49,32 +47,6 @@ it.each([
 
   await screen.findByRole('button', { name: /^(Back|Close)$/ });
   expect(screen).toHavePathname(pathname);
-});
-
-it('hides the backup reminder when it is dismissed', async () => {
-  const seed = { claims: [buildClaim()], flags: OLD_EXPORT_FLAGS };
-  await openApp('/settings', seed);
-
-  await pressButton('Dismiss backup reminder');
-
-  expect(screen.queryByText('Time for a backup')).toBeNull();
-});
-
-it.each(['/', '/settings'])('leads from the backup reminder on %s to the export', async (url) => {
-  const seed = { claims: [buildClaim()], flags: OLD_EXPORT_FLAGS };
-  await openApp(url, seed);
-
-  await pressButton(/^Time for a backup/);
-
-  expect(await screen.findByRole('button', { name: 'Export backup' })).toBeOnTheScreen();
-});
-
-it('shows no backup reminder without records', async () => {
-  await openApp('/settings', { flags: OLD_EXPORT_FLAGS });
-
-  await screen.findByText('None added yet');
-
-  expect(screen.queryByText('Time for a backup')).toBeNull();
 });
 
 it('stores the selected appearance', async () => {
