@@ -18,6 +18,7 @@ describe('parsePence', () => {
     ['1 234,56', 123456],
     ['80.60', 8060],
     ['19.99', 1999],
+    ['4.40', 440],
     ['0', 0],
   ])('reads %j as %i pence', (text, expectedPence) => {
     expect(parsePence(text)).toBe(expectedPence);

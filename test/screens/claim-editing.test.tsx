@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 
 import { listClaimRows, saveClaim } from '../claim-form';
-import { pickOption, pressButton } from '../controls';
+import { fillField, pickOption, pressButton } from '../controls';
 import { NOW } from '../fixed-clock';
 import { openApp } from '../render-app';
 import { listAllFileNames } from '../stored-files';
@@ -31,6 +31,14 @@ describe('a submitted claim', () => {
     await openClaim();
 
     expect(await screen.findByText('This date is outside the event')).toBeOnTheScreen();
+  });
+
+  it('is counted once, at its edited amount, in what will be left', async () => {
+    await openClaim();
+
+    await fillField('Amount', '30');
+
+    expect(await screen.findByLabelText('Left for this event: £510.00')).toBeOnTheScreen();
   });
 
   it('keeps its first stamp when it moves to paid', async () => {

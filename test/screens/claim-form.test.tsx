@@ -4,7 +4,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { buildClaim, buildEvent } from '@dev/seed/factories';
 
 import { listClaimRows, saveClaim } from '../claim-form';
-import { fillField, pressButton } from '../controls';
+import { fillField, pickOption, pressButton } from '../controls';
 import { openApp } from '../render-app';
 
 const event = buildEvent({ id: 'event', claimLimitPence: 10000 });
@@ -18,6 +18,30 @@ it('defaults to today, subsistence and the event in progress', async () => {
   expect(await listClaimRows(services)).toMatchObject([
     { eventId: 'event', date: '2027-01-08', category: 'subsistence', amountPence: 1250 },
   ]);
+});
+
+it.each([
+  ['Range week', 'range-week'],
+  ['No event', null],
+])('saves the picked event "%s" as eventId=%p', async (optionName, eventId) => {
+  const rangeWeek = buildEvent({ id: 'range-week', name: 'Range week', endDate: '2027-01-06' });
+  const services = await openApp('/claims/new', { events: [event, rangeWeek] });
+  await fillField('Amount', '12');
+
+  await pickOption('Event', optionName);
+  await saveClaim();
+
+  expect(await listClaimRows(services)).toMatchObject([{ eventId }]);
+});
+
+it('saves the picked category', async () => {
+  const services = await openApp('/claims/new');
+  await fillField('Amount', '12');
+
+  await pickOption('Category', 'Travel');
+  await saveClaim();
+
+  expect(await listClaimRows(services)).toMatchObject([{ category: 'travel' }]);
 });
 
 it('saves nothing when the amount is 0', async () => {

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { events } from '@/lib/database/schema/events';
 
@@ -14,6 +14,17 @@ async function openCompletedForm() {
   await fillField('Name', 'Ex Sample');
 
   return services;
+}
+
+/** Emits the native event of Android's Back button, or of an iOS back swipe that was prevented. */
+function emitSystemBack() {
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  } else {
+    fireEvent(screen.getByText('Save event'), 'nativeDismissCancelled', {
+      nativeEvent: { dismissCount: 1 },
+    });
+  }
 }
 
 afterEach(() => onlineManager.setOnline(true));
@@ -64,7 +75,7 @@ it('saves what was typed on a second attempt after a failure', async () => {
 
 it.each([
   ['the Close button', () => pressButton('Close')],
-  ['a system back action', () => act(() => router.back())],
+  ['the back swipe or Android’s Back', emitSystemBack],
 ])('asks before %s discards changes', async (_trigger, closeForm) => {
   await openCompletedForm();
 

@@ -1,6 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { editEntries } from '@test/backup/archives';
+import { editEntries, editManifest } from '@test/backup/archives';
 import {
   createPopulatedServices,
   exportArchive,
@@ -25,6 +25,10 @@ function setEntry(path: string, bytes = CONTENT) {
   return editEntries(archive, (files) => Object.assign(files, { [path]: bytes }));
 }
 
+function editFirstClaim(changes: object) {
+  return editManifest(archive, ({ tables }) => Object.assign(tables.claims[0], changes));
+}
+
 function corruptImageByte() {
   const bytes = Buffer.from(archive);
   bytes[bytes.indexOf('\xff\xd8\xfffirst', 0, 'latin1') + 3] ^= 1;
@@ -43,6 +47,26 @@ describe.each([
   ['holds other files', () => zipSync({ 'notes.txt': CONTENT }), 'isn’t a Daysack backup'],
   ['holds two backups', () => setEntry('older/backup.json'), 'more than one backup'],
   ['has a manifest that is not JSON', () => setEntry('backup.json'), 'records can’t be read'],
+  [
+    'is newer',
+    () => editManifest(archive, (manifest) => Object.assign(manifest, { version: 2 })),
+    'made by a newer Daysack',
+  ],
+  [
+    'has text for an amount',
+    () => editFirstClaim({ amountPence: 'twelve' }),
+    'claim 1 has an invalid “amountPence”',
+  ],
+  [
+    'has a duplicate id',
+    () => editManifest(archive, ({ tables }) => tables.claims.push(tables.claims[0])),
+    'claim 3 is a duplicate',
+  ],
+  [
+    'lacks a parent row',
+    () => editFirstClaim({ eventId: 'unknown' }),
+    'claim 1 refers to an event that is missing',
+  ],
   ['has a corrupt image byte', corruptImageByte, 'can’t be unpacked'],
   ['has a replaced image', () => setEntry('receipts/second.jpg'), 'receipt 2 has had its image'],
   [

@@ -30,6 +30,7 @@ it.each([
   ['the documented layout', buildFile({})],
   ['a byte order mark', `\uFEFF${buildFile({})}`],
   ['CRLF line endings', buildFile({}).replaceAll('\n', '\r\n')],
+  ['an extra key', JSON.stringify({ version: '2025-04', notes: '', rates: [GERMANY_ROW] })],
 ])('reads a file with %s', (_description, text) => {
   expect(parseRateTable(text)).toEqual(EXPECTED_TABLE);
 });

@@ -57,6 +57,12 @@ describe('CSV', () => {
     ]);
   });
 
+  it('starts with the byte order mark that Excel needs to read UTF-8', async () => {
+    const { bytes } = await exportLog(createLogCsv, { journeys: [buildCarJourney()] });
+
+    expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  });
+
   it('names a bicycle instead of a registration', async () => {
     const journeys = [buildJourney({ vehicleId: 'bicycle' })];
 
