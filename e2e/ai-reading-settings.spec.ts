@@ -1,19 +1,26 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { buildReaderSettings } from '@dev/seed/factories';
 import { buildCompletion } from '@test/provider-server';
 
 import { openApp, test } from './support/app';
 import { fillField, getVisibleText, pressButton } from './support/controls';
+import { addExifSegment } from './support/exif';
 import { drawImageFile, READER_SEED } from './support/receipts';
 import { tryWithReceipt } from './support/trial-reading';
 
-/** Inserts an APP1 segment that holds an empty TIFF directory followed by `marker`. */
-function addExifSegment(jpeg: Buffer, marker: string) {
-  const payload = Buffer.from(`Exif\0\0MM\0*\0\0\0\x08\0\0\0\0\0\0${marker}`, 'latin1');
-  const header = Buffer.of(0xff, 0xe1, 0, payload.length + 2);
+/** Runs a trial against an intercepted endpoint, and returns the data URL of the image it sent. */
+async function captureSentImage(page: Page, baseURL: string, file) {
+  const endpoint = `https://127.0.0.1:${new URL(baseURL).port}`;
+  const readerSettings = [buildReaderSettings({ endpoint })];
+  const json = buildCompletion('{"total": 18.4, "currency": "GBP"}');
+  await page.route(`${endpoint}/chat/completions`, (route) => route.fulfill({ json }));
+  await openApp(page, '/ai-reading', { seed: { ...READER_SEED, readerSettings } });
 
-  return Buffer.concat([jpeg.subarray(0, 2), header, payload, jpeg.subarray(2)]);
+  const request = page.waitForRequest(`${endpoint}/chat/completions`, { timeout: 60_000 });
+  await tryWithReceipt(page, file);
+
+  return (await request).postDataJSON().messages[0].content[1].image_url.url;
 }
 
 test('sets up AI reading from the Settings switch', async ({ page }) => {
@@ -31,22 +38,23 @@ test('sets up AI reading from the Settings switch', async ({ page }) => {
   await expect(page.getByRole('button', { name: /On\. Only the photo is sent/ })).toBeVisible();
 });
 
-test('sends a resized image without EXIF data in a trial', async ({ page, baseURL }) => {
-  const endpoint = `https://127.0.0.1:${new URL(baseURL).port}`;
-  const readerSettings = [buildReaderSettings({ endpoint })];
-  const json = buildCompletion('{"total": 18.4, "currency": "GBP"}');
-  await page.route(`${endpoint}/chat/completions`, (route) => route.fulfill({ json }));
-  await openApp(page, '/ai-reading', { seed: { ...READER_SEED, readerSettings } });
+test('sends a resized image in a trial', async ({ page, baseURL }) => {
   const file = await drawImageFile(page, 3000, 4000);
-  const request = page.waitForRequest(`${endpoint}/chat/completions`, { timeout: 60_000 });
 
-  await tryWithReceipt(page, { ...file, buffer: addExifSegment(file.buffer, 'GPS 51.2N 1.6W') });
+  const dataUrl = await captureSentImage(page, baseURL, file);
 
-  const dataUrl = (await request).postDataJSON().messages[0].content[1].image_url.url;
   const sentSize = await page.evaluate(async (url) => {
     const { width, height } = await createImageBitmap(await (await fetch(url)).blob());
     return { width, height };
   }, dataUrl);
   expect(sentSize).toEqual({ width: 1500, height: 2000 });
-  expect(/Exif|GPS 51/.test(atob(dataUrl.split(',')[1]))).toBe(false);
+});
+
+test('sends no EXIF data in a trial', async ({ page, baseURL }) => {
+  const file = addExifSegment(await drawImageFile(page));
+
+  const dataUrl = await captureSentImage(page, baseURL, file);
+
+  const sentBytes = Buffer.from(dataUrl.split(',')[1], 'base64');
+  expect(sentBytes.includes('Exif')).toBe(false);
 });

@@ -64,7 +64,7 @@ test('restores a receipt whose image was missing, and shows its placeholder', as
   await expect(page.getByText('This image is missing')).toBeVisible();
 });
 
-test('keeps the old claim and its receipt when the app ends during a restore', async ({
+test('keeps the old claim and its receipt when the app is terminated during a restore', async ({
   browser,
   page,
 }) => {

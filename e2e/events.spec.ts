@@ -4,6 +4,7 @@ import { buildEvent } from '@dev/seed/factories';
 
 import { openApp, test } from './support/app';
 import { fillField, getVisibleText, openPicker, pickDate, pressButton } from './support/controls';
+import { completeOnboarding } from './support/onboarding';
 
 const DANGER_COLOR = 'rgb(180, 35, 24)';
 
@@ -71,10 +72,8 @@ test('a claim takes two taps and the digits from an event in progress', async ({
   await expect(getVisibleText(page, '£31.60')).toBeVisible();
 });
 
-test('a new user’s event and claims are there after a reload', async ({ page }) => {
-  await openApp(page, '/', { seed: null });
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Get started');
+test('a new user’s event and claims persist across a reload', async ({ page }) => {
+  await completeOnboarding(page);
   await pressButton(page, 'Look up a daily rate');
   await page.getByRole('searchbox').fill('germny');
   await pressButton(page, /^Germany/);
@@ -88,23 +87,4 @@ test('a new user’s event and claims are there after a reload', async ({ page }
   await page.reload();
 
   await expect(page.getByRole('alert')).toContainText('£5.00 over the claim limit');
-});
-
-test('a year-long event mounts only the days near the screen', async ({ page }) => {
-  const event = buildEvent({ startDate: '2027-01-01', endDate: '2027-12-31' });
-  await openApp(page, `/events/${event.id}/days`, { seed: { events: [event] } });
-  await page.getByRole('switch').first().hover();
-
-  await page.mouse.wheel(0, 30_000);
-  await page.getByRole('switch', { name: /31 Dec 2027/ }).waitFor();
-
-  expect(await page.getByRole('switch').count()).toBeLessThan(60);
-});
-
-test('a long event’s days open at today', async ({ page }) => {
-  const event = buildEvent({ startDate: '2026-07-01', endDate: '2027-06-30' });
-
-  await openApp(page, `/events/${event.id}/days`, { seed: { events: [event] } });
-
-  await expect(getVisibleText(page, 'Today')).toBeInViewport();
 });

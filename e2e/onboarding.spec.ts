@@ -1,14 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { openApp, test } from './support/app';
-import { getVisibleText, pressButton, selectTab } from './support/controls';
-
-async function completeOnboarding(page: Page) {
-  await openApp(page, '/', { seed: null });
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Get started');
-  await page.getByRole('tablist').waitFor();
-}
+import { test } from './support/app';
+import { getVisibleText, selectTab } from './support/controls';
+import { completeOnboarding } from './support/onboarding';
 
 test('acceptance check 1: a fresh install has no events, and AI reading is off', async ({
   page,

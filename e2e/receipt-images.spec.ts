@@ -1,34 +1,18 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page } from '@playwright/test';
 
 import { openApp, test } from './support/app';
 import { pressButton } from './support/controls';
+import { addExifSegment } from './support/exif';
 import { addReceipts, drawImageFile } from './support/receipts';
-
-const EXIF_SEGMENT = Buffer.from(
-  [
-    'ffe1 0064 457869660000', // APP1 marker, length, "Exif"
-    '4d4d002a 00000008 0002', // big-endian TIFF header, two entries
-    '0112 0003 00000001 00060000', // Orientation = 6
-    '8825 0004 00000001 00000026 00000000', // offset of the GPS directory
-    '0002 0001 0002 00000002 4e000000', // two entries; GPSLatitudeRef = "N"
-    '0002 0005 00000003 00000044 00000000', // offset of GPSLatitude
-    '00000033 00000001 0000000e 00000001 00000000 00000001', // 51° 14′ 0″
-  ]
-    .join('')
-    .replaceAll(' ', ''),
-  'hex',
-);
+import { captureSharedFile } from './support/shared-file';
 
 /** Adds the file as a receipt, and returns the stored bytes through the viewer's Share button. */
 async function storeImage(page: Page, file) {
   await addReceipts(page, [file]);
   await pressButton(page, 'View receipt 1');
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Share');
+  const { bytes } = await captureSharedFile(page, 'Share');
 
-  return readFile(await (await download).path());
+  return bytes;
 }
 
 /** Returns the image's size and the colour at each point, with each channel rounded to 0 or f. */
@@ -55,14 +39,22 @@ function inspectImage(page: Page, bytes: Buffer, points: [number, number][]) {
 
 test('stores a rotated photo upright at 1500 × 2000 without its position', async ({ page }) => {
   await openApp(page, '/claims/new');
-  const file = await drawImageFile(page, 4000, 3000);
-  const buffer = Buffer.concat([file.buffer.subarray(0, 2), EXIF_SEGMENT, file.buffer.subarray(2)]);
+  const file = addExifSegment(await drawImageFile(page, 4000, 3000));
 
-  const storedBytes = await storeImage(page, { ...file, buffer });
+  const storedBytes = await storeImage(page, file);
 
   // A clockwise rotation moves the red quadrant from the top left to the top right.
   const image = await inspectImage(page, storedBytes, [[1400, 100]]);
   expect(image).toEqual({ width: 1500, height: 2000, colors: ['f00'] });
+  expect(storedBytes.includes('Exif')).toBe(false);
+});
+
+test('removes the position from a photo that needs no resizing', async ({ page }) => {
+  await openApp(page, '/claims/new');
+  const file = addExifSegment(await drawImageFile(page, 400, 300));
+
+  const storedBytes = await storeImage(page, file);
+
   expect(storedBytes.includes('Exif')).toBe(false);
 });
 

@@ -6,17 +6,17 @@ import { NOW } from '@test/fixed-clock';
 /** Fails a test whose page logs a warning or an error, or throws. */
 export const test = baseTest.extend({
   async page({ page }, runTest) {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.message));
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on('console', (message) => {
       if (['warning', 'error'].includes(message.type())) {
-        problems.push(message.text());
+        errorMessages.push(message.text());
       }
     });
 
     await runTest(page);
 
-    expect(problems).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });
 

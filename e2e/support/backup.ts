@@ -1,23 +1,18 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './controls';
+import { openFileChooser } from './controls';
+import { captureSharedFile } from './shared-file';
 
 /** Exports from the backup screen and returns the archive. */
 export async function downloadBackup(page: Page) {
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Export backup');
-  const download = await downloadPromise;
+  const { bytes } = await captureSharedFile(page, 'Export backup');
 
-  return buffer(await download.createReadStream());
+  return bytes;
 }
 
 /** Picks `archive` on the restore screen. */
 export async function chooseBackupFile(page: Page, archive: Uint8Array) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose backup file');
-  const fileChooser = await fileChooserPromise;
+  const fileChooser = await openFileChooser(page, 'Choose backup file');
 
   await fileChooser.setFiles({
     name: 'backup.zip',

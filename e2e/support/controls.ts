@@ -22,6 +22,14 @@ export async function fillField(page: Page, label: string, text: string) {
   await page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
+/** Presses a button that opens one of the preview's pickers, each of which is a file chooser. */
+export async function openFileChooser(page: Page, buttonName: string | RegExp) {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+
+  return fileChooserPromise;
+}
+
 export async function openPicker(page: Page, label: string) {
   await pressButton(page, new RegExp(`^${label}:`));
 

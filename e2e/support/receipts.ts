@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { buildReaderSettings } from '@dev/seed/factories';
 
-import { pressButton } from './controls';
+import { openFileChooser, pressButton } from './controls';
 
 export const READER_SEED = { readerSettings: [buildReaderSettings()], apiKey: 'test-key' };
 
-type ImageFile = { name: string; mimeType: string; buffer: Buffer };
+export type ImageFile = { name: string; mimeType: string; buffer: Buffer };
 
 /** Draws black bars, 4 px high and 4 px apart, on white, with a red top-left quadrant. */
 export async function drawImageFile(page: Page, width = 300, height = 400): Promise<ImageFile> {
@@ -33,13 +33,10 @@ export async function drawImageFile(page: Page, width = 300, height = 400): Prom
   return { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-/** The preview's camera and library are both a file chooser. */
 export async function launchPicker(page: Page, source: 'Camera' | 'Library') {
   await pressButton(page, 'Add receipt');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, new RegExp(`^${source}`));
 
-  return fileChooser;
+  return openFileChooser(page, new RegExp(`^${source}`));
 }
 
 export async function addReceipts(page: Page, files?: ImageFile[]) {

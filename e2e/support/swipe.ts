@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 const MOVE_COUNT = 10;
-const SWIPE_DISTANCE = 160;
+const SWIPE_DISTANCE_PX = 160;
 
 /** Drags one finger from near the element's right edge. Returns the function that releases it. */
 export async function startTouchDrag(element: Locator, { deltaX = 0, deltaY = 0 }) {
@@ -28,7 +28,7 @@ export async function startTouchDrag(element: Locator, { deltaX = 0, deltaY = 0 
 }
 
 /** Swipes a row to the left with real touch events. */
-export async function swipeRow(row: Locator, distance = SWIPE_DISTANCE) {
-  const releaseTouch = await startTouchDrag(row, { deltaX: -distance });
+export async function swipeRow(row: Locator) {
+  const releaseTouch = await startTouchDrag(row, { deltaX: -SWIPE_DISTANCE_PX });
   await releaseTouch();
 }

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './controls';
-import { drawImageFile } from './receipts';
+import { openFileChooser } from './controls';
+import { drawImageFile, type ImageFile } from './receipts';
 
-export async function tryWithReceipt(page: Page, file?: Awaited<ReturnType<typeof drawImageFile>>) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Try with a receipt');
+export async function tryWithReceipt(page: Page, file?: ImageFile) {
+  const fileChooser = await openFileChooser(page, 'Try with a receipt');
 
-  await (await fileChooser).setFiles(file ?? (await drawImageFile(page)));
+  await fileChooser.setFiles(file ?? (await drawImageFile(page)));
 }
