@@ -2,8 +2,8 @@ import type { FileStore } from './services/file-types';
 
 const TEMPORARY_DIRECTORY = 'temporary';
 
-/** Where expo-document-picker copies a picked file. */
-const DOCUMENT_PICKER_DIRECTORY = 'DocumentPicker';
+/** Where expo-document-picker and expo-print leave a file when their caller fails or times out. */
+const LIBRARY_DIRECTORIES = ['DocumentPicker', 'Print'];
 
 /**
  * A URI for an export or a staging directory. An app that receives a shared file may read it after
@@ -15,8 +15,9 @@ export function getTemporaryUri(fileStore: FileStore, ...pathSegments: string[])
 
 /** Never rejects: a file that cannot be deleted must not stop the app from starting. */
 export async function clearTemporaryFiles(fileStore: FileStore): Promise<void> {
-  await Promise.allSettled([
-    fileStore.deleteDirectory(getTemporaryUri(fileStore)),
-    fileStore.deleteDirectory(fileStore.getCacheUri(DOCUMENT_PICKER_DIRECTORY)),
-  ]);
+  await Promise.allSettled(
+    [TEMPORARY_DIRECTORY, ...LIBRARY_DIRECTORIES].map((name) =>
+      fileStore.deleteDirectory(fileStore.getCacheUri(name)),
+    ),
+  );
 }
