@@ -23,9 +23,10 @@ export function createFflateArchiver(fileStore: KeyValueFileStore): Archiver {
 
       // fflate reports each entry to the filter, and decompresses none that the filter rejects.
       unzipSync(await fileStore.readBytes(archiveUri), {
-        filter({ name, originalSize }) {
+        filter({ name, size, originalSize }) {
           entries.push({
             path: name,
+            packedBytes: size,
             unpackedBytes: originalSize,
             isDirectory: name.endsWith('/'),
           });

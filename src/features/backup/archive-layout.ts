@@ -2,7 +2,11 @@ import type { ArchiveEntry } from '@/lib/services/file-types';
 import { sumBy } from '@/lib/sum-by';
 import { UserError } from '@/lib/user-error';
 
-import { createDamagedBackupError, createUnrecognisedFileError } from './backup-errors';
+import {
+  createDamagedBackupError,
+  createEntrySizeError,
+  createUnrecognisedFileError,
+} from './backup-errors';
 import type { BackupSize } from './backup-limits';
 import { MANIFEST_FILE_NAME } from './manifest';
 
@@ -11,6 +15,10 @@ const UNSAFE_PATH_PATTERN = /^\/|(^|\/)\.\.(\/|$)|[\\\0]/;
 
 /** The entries that macOS and iOS add when they compress a directory. */
 const METADATA_PATH_PATTERN = /(^|\/)(__MACOSX\/|\.DS_Store$)/;
+
+/** Deflate enlarges incompressible data by at most 14% (zlib's deflateBound), plus headers. */
+const MAX_PACKED_SIZE_RATIO = 1.14;
+const MAX_PACKED_HEADER_BYTES = 1024;
 
 export type ArchiveLayout = {
   /** Empty, or the enclosing directory of a backup that was extracted and compressed again. */
@@ -25,6 +33,17 @@ function checkEntryPaths(entries: ArchiveEntry[]): void {
     throw createDamagedBackupError(`Unsafe archive entry: path=${unsafeEntry.path}`, {
       userDetail: 'it holds a file with an unsafe name',
     });
+  }
+}
+
+/** The limits rely on the listed sizes, and neither platform's extractor stops at them. */
+function checkEntrySizes(entries: ArchiveEntry[]): void {
+  for (const { path, packedBytes, unpackedBytes } of entries) {
+    if (packedBytes > unpackedBytes * MAX_PACKED_SIZE_RATIO + MAX_PACKED_HEADER_BYTES) {
+      throw createEntrySizeError(
+        `unpackedBytes=${unpackedBytes} is too small for packedBytes=${packedBytes}: path=${path}`,
+      );
+    }
   }
 }
 
@@ -52,6 +71,7 @@ function findManifestEntry(files: ArchiveEntry[]): ArchiveEntry {
 /** Locates the backup in an archive's listing. Throws a UserError for an unsafe or foreign one. */
 export function getArchiveLayout(entries: ArchiveEntry[]): ArchiveLayout {
   checkEntryPaths(entries);
+  checkEntrySizes(entries);
 
   const files = entries.filter(
     ({ path, isDirectory }) => !isDirectory && !METADATA_PATH_PATTERN.test(path),

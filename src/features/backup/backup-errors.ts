@@ -32,6 +32,10 @@ export function createDamagedBackupError(
   });
 }
 
+export function createEntrySizeError(message: string): UserError {
+  return createDamagedBackupError(message, { userDetail: 'a file in it has the wrong size' });
+}
+
 /** `userDetail` completes a phrase such as "claim 3 …". */
 export function createInvalidRowError(
   tableName: TableName,

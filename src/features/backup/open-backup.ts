@@ -4,8 +4,12 @@ import type { Services } from '@/lib/services/types';
 import { getTemporaryUri } from '@/lib/temporary-files';
 import { UserError } from '@/lib/user-error';
 
-import { getArchiveLayout } from './archive-layout';
-import { createDamagedBackupError, createInvalidRowError } from './backup-errors';
+import { type ArchiveLayout, getArchiveLayout } from './archive-layout';
+import {
+  createDamagedBackupError,
+  createEntrySizeError,
+  createInvalidRowError,
+} from './backup-errors';
 import { checkBackupLimits, checkFreeSpace } from './backup-limits';
 import {
   decodeManifest,
@@ -15,8 +19,6 @@ import {
 } from './manifest';
 import type { ReportStage } from './stages';
 import type { TableRows } from './tables';
-
-const CONTENTS_DIRECTORY_NAME = 'contents';
 
 /** The restored rows and their indexes are written to the write-ahead log, then to the database. */
 const DATABASE_BYTES_PER_MANIFEST_BYTE = 4;
@@ -33,13 +35,19 @@ function getRestoreUri(fileStore: FileStore, ...pathSegments: string[]): string 
   return getTemporaryUri(fileStore, 'restore', ...pathSegments);
 }
 
+function getContentsUri(fileStore: FileStore, ...pathSegments: string[]): string {
+  return getRestoreUri(fileStore, 'contents', ...pathSegments);
+}
+
 /** Never rejects, because start-up clears the temporary directory. */
 export async function discardExtractedFiles(fileStore: FileStore): Promise<void> {
   await Promise.allSettled([fileStore.deleteDirectory(getRestoreUri(fileStore))]);
 }
 
-/** Returns the path of the extracted backup, as segments under the restore directory. */
-async function extractBackup({ fileStore, archiver }: Services, uri: string): Promise<string[]> {
+async function extractBackup(
+  { fileStore, archiver }: Services,
+  uri: string,
+): Promise<ArchiveLayout> {
   // Once the picker's copy is here, start-up removes it if the process ends first.
   const archiveUri = getRestoreUri(fileStore, 'archive.zip');
   await fileStore.deleteDirectory(getRestoreUri(fileStore));
@@ -59,8 +67,7 @@ async function extractBackup({ fileStore, archiver }: Services, uri: string): Pr
     size.unpackedBytes + size.manifestBytes * DATABASE_BYTES_PER_MANIFEST_BYTE,
   );
 
-  const contentsUri = getRestoreUri(fileStore, CONTENTS_DIRECTORY_NAME);
-  await archiver.extractArchive(archiveUri, contentsUri).catch((cause: unknown) => {
+  await archiver.extractArchive(archiveUri, getContentsUri(fileStore)).catch((cause: unknown) => {
     throw createDamagedBackupError(`Cannot extract entries: archiveUri=${archiveUri}`, {
       userDetail: 'it can’t be unpacked, or has been given a password',
       cause,
@@ -68,7 +75,21 @@ async function extractBackup({ fileStore, archiver }: Services, uri: string): Pr
   });
   await fileStore.deleteFile(archiveUri);
 
-  return [CONTENTS_DIRECTORY_NAME, ...rootSegments];
+  return { rootSegments, size };
+}
+
+/** The limit applied to the listed size, so a manifest of another size is not read into memory. */
+async function readManifest(
+  fileStore: FileStore,
+  { rootSegments, size }: ArchiveLayout,
+): Promise<Manifest> {
+  const uri = getContentsUri(fileStore, ...rootSegments, MANIFEST_FILE_NAME);
+  const sizeBytes = await fileStore.getFileSize(uri);
+  if (sizeBytes !== size.manifestBytes) {
+    throw createEntrySizeError(`sizeBytes=${sizeBytes} is not manifestBytes=${size.manifestBytes}`);
+  }
+
+  return decodeManifest(await fileStore.readBytes(uri));
 }
 
 /** Extraction has verified each entry's CRC, so an image of the recorded size is intact. */
@@ -86,7 +107,7 @@ async function locateImages(
       continue;
     }
 
-    const uri = getRestoreUri(fileStore, ...rootSegments, IMAGE_DIRECTORY_NAME, fileName);
+    const uri = getContentsUri(fileStore, ...rootSegments, IMAGE_DIRECTORY_NAME, fileName);
     if ((await fileStore.getFileSize(uri)) !== expectedSize) {
       throw createInvalidRowError('receipts', rowIndex, 'has had its image removed or changed');
     }
@@ -106,14 +127,13 @@ export async function openBackup(
 
   try {
     reportStage('extracting');
-    const rootSegments = await extractBackup(services, pickedUri);
+    const layout = await extractBackup(services, pickedUri);
 
     reportStage('validatingRecords');
-    const manifestUri = getRestoreUri(fileStore, ...rootSegments, MANIFEST_FILE_NAME);
-    const manifest = decodeManifest(await fileStore.readBytes(manifestUri));
+    const manifest = await readManifest(fileStore, layout);
 
     reportStage('validatingImages');
-    const imageUrisByFileName = await locateImages(fileStore, rootSegments, manifest);
+    const imageUrisByFileName = await locateImages(fileStore, layout.rootSegments, manifest);
 
     const { exportedAt, tables } = manifest;
     const missingImageCount = tables.receipts.length - imageUrisByFileName.size;

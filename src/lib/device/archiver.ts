@@ -14,8 +14,9 @@ export const deviceArchiver: Archiver = {
   async listEntries(archiveUri) {
     const entries = await listContents(decodeURIComponent(archiveUri));
 
-    return entries.map(({ path, size, isDirectory }) => ({
+    return entries.map(({ path, compressedSize, size, isDirectory }) => ({
       path,
+      packedBytes: compressedSize,
       unpackedBytes: size,
       isDirectory,
     }));

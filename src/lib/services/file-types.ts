@@ -46,7 +46,7 @@ type DocumentPickResult =
   { outcome: 'picked'; uri: string; name: string } | { outcome: 'cancelled' };
 
 export type DocumentPicker = {
-  /** `uri` is a copy in the cache, which the caller deletes. */
+  /** `uri` is a temporary copy, which the caller deletes. */
   pickDocument: () => Promise<DocumentPickResult>;
 };
 
@@ -55,7 +55,12 @@ export type ShareSheet = {
   shareFile: (uri: string, mimeType: string) => Promise<void>;
 };
 
-export type ArchiveEntry = { path: string; unpackedBytes: number; isDirectory: boolean };
+export type ArchiveEntry = {
+  path: string;
+  packedBytes: number;
+  unpackedBytes: number;
+  isDirectory: boolean;
+};
 
 export type Archiver = {
   /** `archiveUri` is replaced if it exists. Entry paths are relative to `directoryUri`. */
