@@ -2,17 +2,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { getParentUri, joinUri } from './file-uri';
 import type { FileStore } from '../services/file-types';
-
-/** Paths.join leaves these unescaped, and on Android java.net.URI throws for each of them. */
-const UNESCAPED_CHARACTER_PATTERN = /[[\]|]/g;
-
-function joinUri(directory: Directory, pathSegments: string[]): string {
-  return Paths.join(directory, ...pathSegments).replace(
-    UNESCAPED_CHARACTER_PATTERN,
-    encodeURIComponent,
-  );
-}
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
@@ -22,9 +13,7 @@ function deleteIfPresent(entry: File | Directory): void {
 
 /** Creates the parent directories and deletes an existing file, which would make a copy throw. */
 export function prepareTargetFile(uri: string): File {
-  // File.parentDirectory would undo the escapes that joinUri adds.
-  const parentDirectory = new Directory(uri.slice(0, uri.lastIndexOf('/')));
-  parentDirectory.create({ intermediates: true, idempotent: true });
+  new Directory(getParentUri(uri)).create({ intermediates: true, idempotent: true });
 
   const file = new File(uri);
   deleteIfPresent(file);
@@ -33,8 +22,8 @@ export function prepareTargetFile(uri: string): File {
 }
 
 export const deviceFileStore: FileStore = {
-  getDocumentUri: (...pathSegments) => joinUri(Paths.document, pathSegments),
-  getCacheUri: (...pathSegments) => joinUri(Paths.cache, pathSegments),
+  getDocumentUri: (...pathSegments) => joinUri(Paths.document.uri, pathSegments),
+  getCacheUri: (...pathSegments) => joinUri(Paths.cache.uri, pathSegments),
   getFreeBytes: async () => Paths.availableDiskSpace,
 
   async getFileSize(uri) {
