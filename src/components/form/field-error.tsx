@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, type ReactElement, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../ui/announcement';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
@@ -16,6 +17,8 @@ export function FieldError({
 }: FieldErrorProps): ReactElement | null {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef<View>(null);
+
+  useAnnouncement(message);
 
   useEffect(() => {
     const view = viewRef.current;

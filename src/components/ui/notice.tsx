@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from './announcement';
 import { Icon } from './icon';
 import { Text } from './text';
 import { TONE_STYLES } from './theme';
@@ -23,6 +24,9 @@ export type NoticeProps = {
 export function Notice({ tone, title, message, icon, onPress }: NoticeProps): ReactElement {
   const { color, containerClassName } = TONE_STYLES[tone];
   const className = `min-h-11 flex-row gap-2.5 rounded-notice px-3.5 py-3 ${containerClassName}`;
+
+  const spokenText = title === undefined ? message : `${title}. ${message}`;
+  useAnnouncement(tone === 'warning' || tone === 'danger' ? spokenText : undefined);
 
   const content = (
     <>

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
@@ -11,6 +11,7 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announceText } from './announcement';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -103,7 +104,7 @@ export function showToast(options: ToastOptions): void {
     Keyboard.dismiss();
   }
 
-  AccessibilityInfo.announceForAccessibility(`${message}. ${description ?? ''}`);
+  announceText(description === undefined ? message : `${message}. ${description}`);
   showMessage({
     message,
     duration: isBrief ? BRIEF_DURATION_MS : EXTENDED_DURATION_MS,

@@ -2,6 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -12,6 +13,9 @@ const FAILURE_MESSAGE = 'Check your phone’s free space, then try again.';
 type FilePromptProps = { error: Error | null; isPicking: boolean; onChooseFile: () => void };
 
 export function FilePrompt({ error, isPicking, onChooseFile }: FilePromptProps): ReactElement {
+  const errorMessage = error ? getUserMessage(error, FAILURE_MESSAGE) : undefined;
+  useAnnouncement(errorMessage);
+
   const button = <Button label="Choose backup file" isBusy={isPicking} onPress={onChooseFile} />;
 
   return (
@@ -21,7 +25,7 @@ export function FilePrompt({ error, isPicking, onChooseFile }: FilePromptProps):
           icon={FileX}
           tone="danger"
           title="Couldn’t restore the backup"
-          message={`${getUserMessage(error, FAILURE_MESSAGE)} Nothing on this phone has changed.`}
+          message={`${errorMessage} Nothing on this phone has changed.`}
         >
           {button}
         </EmptyState>

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -14,7 +15,11 @@ import { MissingImagesNotice } from './missing-images-notice';
 import type { ValidatedBackup } from './open-backup';
 import { countBackupRecords } from './record-counts';
 
+const TITLE = 'Backup restored';
+
 export function RestoreSuccess({ backup }: { backup: ValidatedBackup }): ReactElement {
+  useAnnouncement(TITLE);
+
   return (
     <>
       <ScreenScrollView>
@@ -24,7 +29,7 @@ export function RestoreSuccess({ backup }: { backup: ValidatedBackup }): ReactEl
               <Icon icon={Check} size={32} color="on-primary" />
             </View>
             <Text role="heading" size="figure" weight="bold">
-              Backup restored
+              {TITLE}
             </Text>
             <Text color="text-muted" className="max-w-72 text-center">
               AI receipt reading is off until you turn it on in Settings.

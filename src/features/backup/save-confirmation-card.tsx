@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -17,6 +18,8 @@ export function SaveConfirmationCard({
   onAnswered,
 }: SaveConfirmationCardProps): ReactElement {
   const { flagStore, playHaptic } = useServices();
+
+  useAnnouncement(TITLE);
 
   function recordExport(): void {
     flagStore.setFlag('backupExportedAt', exportedAt);

@@ -1,8 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcement';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -19,9 +20,7 @@ export function StageProgress({ title, stages, currentStage }: StageProgressProp
   const currentIndex = stages.indexOf(currentStage);
   const description = `${STAGE_LABELS[currentStage]}, step ${currentIndex + 1} of ${stages.length}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(description);
-  }, [description]);
+  useAnnouncement(description);
 
   return (
     <ScreenScrollView>

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ImageProps } from 'expo-image';
 import { useState } from 'react';
 
+import { announceText } from '@/components/ui/announcement';
 import { showToast } from '@/components/ui/toast';
 import { readReceipt } from '@/features/receipt-reading/read-receipt';
 import { getReaderSetup, getReaderStatus } from '@/features/receipt-reading/reader-setup';
@@ -11,6 +12,7 @@ import { useServices } from '@/lib/services/context';
 
 import { updateReading } from './queries';
 import { PENDING_READING, useReadingStore } from './reading-store';
+import { describeReading } from './reading-text';
 import { shareReceipt } from './share-receipt';
 
 type ReceiptImageState = {
@@ -55,6 +57,15 @@ export function useStartReading(): (receipt: ReceiptRecord) => void {
       // The store is written first, so a concurrent save inserts this result or precedes the update.
       useReadingStore.setState({ [id]: reading });
       await updateReading(services.database, id, reading);
+
+      return reading;
+    },
+
+    onSuccess(reading) {
+      if (reading.aiState !== 'none') {
+        const { title, detail } = describeReading(reading);
+        announceText(`${title}. ${detail}`);
+      }
     },
 
     onError: () => showToast({ tone: 'danger', message: 'Couldn’t save a receipt’s reading' }),

@@ -22,7 +22,7 @@ export function ReadingRow({ receipt, hasReadButton, leading }: ReadingRowProps)
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
       {leading}
-      <View accessible aria-live="polite" className="flex-1">
+      <View accessible className="flex-1">
         <Text weight="semibold" color={color}>
           {title}
         </Text>

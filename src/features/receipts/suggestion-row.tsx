@@ -29,7 +29,7 @@ export function SuggestionRow({
   return (
     <View className="flex-row items-center gap-3 p-4">
       {leading}
-      <View accessible aria-live="polite" className="flex-1 items-start gap-0.5">
+      <View accessible className="flex-1 items-start gap-0.5">
         {isApplied ? (
           <Badge label="Matches your amount" tone="accent" icon={Check} />
         ) : (
