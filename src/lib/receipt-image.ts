@@ -1,4 +1,4 @@
-import type { FileStore, ImageSize } from './services/file-types';
+import type { FileStore, ImageSize, ResizedImage } from './services/file-types';
 import type { Services } from './services/types';
 import { UserError } from './user-error';
 
@@ -11,8 +11,8 @@ const MIN_FREE_BYTES = 20 * 1024 ** 2;
 
 const FULL_DISK_MESSAGE = 'Your phone is out of space. Free some, then try again.';
 const UNREADABLE_MESSAGE = 'The image couldn’t be opened. Try another one, or take a new photo.';
-
-export type ReceiptImage = ImageSize & { uri: string };
+const TRANSPARENCY_MESSAGE =
+  'The image has a see-through background, which would turn black. Add a screenshot of the receipt instead.';
 
 function getTargetWidth({ width, height }: ImageSize): number {
   const widthAtMaxLongEdge = Math.floor((width * MAX_LONG_EDGE_PX) / Math.max(width, height));
@@ -31,14 +31,10 @@ export async function createImageError(fileStore: FileStore, cause: unknown): Pr
   });
 }
 
-/**
- * Writes an upright, resized JPEG without EXIF data to the cache, or rejects with a UserError. In
- * both cases it deletes `pickedUri`, which can hold a GPS position.
- */
-export async function prepareReceiptImage(
+async function resizePickedImage(
   { fileStore, imageResizer }: Services,
   pickedUri: string,
-): Promise<ReceiptImage> {
+): Promise<ResizedImage> {
   try {
     // On a full disk, Android's encoder writes a truncated file and reports success.
     const freeBytes = await fileStore.getFreeBytes();
@@ -53,4 +49,24 @@ export async function prepareReceiptImage(
     // A failed deletion must not discard the result. Start-up clears the picker's cache directory.
     await Promise.allSettled([fileStore.deleteFile(pickedUri)]);
   }
+}
+
+/**
+ * Writes an upright, resized JPEG without EXIF data to the cache, or rejects with a UserError. In
+ * both cases it deletes `pickedUri`, which can hold a GPS position.
+ */
+export async function prepareReceiptImage(
+  services: Services,
+  pickedUri: string,
+): Promise<ResizedImage> {
+  const image = await resizePickedImage(services, pickedUri);
+
+  if (image.isBackgroundLost) {
+    await services.fileStore.deleteFile(image.uri);
+    throw new UserError(`Image has a transparent background: pickedUri=${pickedUri}`, {
+      userMessage: TRANSPARENCY_MESSAGE,
+    });
+  }
+
+  return image;
 }

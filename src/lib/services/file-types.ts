@@ -34,12 +34,18 @@ export type ImagePicker = {
   getPendingUris: () => Promise<string[]>;
 };
 
+export type ResizedImage = ImageSize & {
+  uri: string;
+  /** A transparent background became black, which hides dark text. */
+  isBackgroundLost: boolean;
+};
+
 export type ImageResizer = {
   /** Writes an upright JPEG without EXIF data to the cache, at the width that the callback returns. */
   resizeImage: (
     sourceUri: string,
     getTargetWidth: (uprightSize: ImageSize) => number,
-  ) => Promise<ImageSize & { uri: string }>;
+  ) => Promise<ResizedImage>;
 };
 
 type DocumentPickResult =
