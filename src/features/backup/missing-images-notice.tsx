@@ -14,7 +14,7 @@ export function MissingImagesNotice({ count }: { count: number }): ReactElement 
       tone="warning"
       icon={ImageOff}
       title={`${formatCount(count, 'receipt image was', 'receipt images were')} already missing`}
-      message="The backup holds everything else. A receipt without its image shows a placeholder."
+      message="The backup holds everything else, including every claim."
     />
   );
 }

@@ -28,17 +28,17 @@ export function SaveConfirmationCard({
   }
 
   return (
-    <Card tone="accent" className="gap-1">
+    <Card className="gap-1">
       <Text role="heading" size="heading" weight="semibold">
         {TITLE}
       </Text>
-      <Text size="secondary">
+      <Text size="secondary" color="text-muted">
         Daysack can’t tell. Check that the file arrived where you sent it.
       </Text>
       <View className="mt-2 flex-row flex-wrap gap-2">
         <Button
           label="Not yet"
-          variant="surface"
+          variant="muted"
           size="medium"
           className="grow"
           onPress={onAnswered}

@@ -37,7 +37,7 @@ export function StageProgress({ title, stages, currentStage }: StageProgressProp
             <View key={stage} className="flex-row items-center gap-3">
               {index < currentIndex && <Icon icon={CircleCheck} color="accent" />}
               {index === currentIndex && <Spinner />}
-              {index > currentIndex && <Icon icon={Circle} color="divider" />}
+              {index > currentIndex && <Icon icon={Circle} color="text-muted" />}
               <Text
                 weight="medium"
                 color={index === currentIndex ? 'text' : 'text-muted'}
