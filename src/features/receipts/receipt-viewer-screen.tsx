@@ -3,48 +3,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { useConfirmation } from '@/components/ui/confirmation';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 import { navigateBack } from '@/lib/navigation';
-import { useServices } from '@/lib/services/context';
-import { useToday } from '@/lib/today';
 
-import { getReceiptEdits, removeFormReceipt, useFormReceipts } from './receipt-edits';
-import { deleteReceiptFiles } from './receipt-files';
+import { useFormReceipts } from './receipt-edits';
 import { ReceiptGallery } from './receipt-gallery';
-import { getRetentionNotice } from './retention';
+import { useReceiptDeletion } from './use-receipt-deletion';
 import { ViewerFooter } from './viewer-footer';
-
-function useReceiptDeletion(formId: string): (receipt: ReceiptRecord) => Promise<void> {
-  const { fileStore } = useServices();
-  const today = useToday();
-  const requestConfirmation = useConfirmation();
-
-  return async (receipt) => {
-    const edits = getReceiptEdits(formId);
-    if (edits === null) {
-      return;
-    }
-
-    const hasRow = edits.kept.some(({ id }) => id === receipt.id);
-    const retentionNotice = getRetentionNotice(edits.claimSubmittedAt, today) ?? '';
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this receipt?',
-      message: hasRow
-        ? `Its photo is deleted when you save the claim. ${retentionNotice}`.trim()
-        : 'Its photo will be deleted from Daysack.',
-      confirmLabel: 'Delete',
-    });
-
-    if (isConfirmed) {
-      removeFormReceipt(formId, receipt.id);
-      await deleteReceiptFiles(fileStore, hasRow ? [] : [receipt.fileName]);
-    }
-  };
-}
 
 /** Shows the receipts of the claim form below it in the stack. */
 export function ReceiptViewerScreen(): ReactElement | null {

@@ -14,8 +14,6 @@ export const deviceDocumentPicker: DocumentPicker = {
     });
     const asset = result.assets?.[0];
 
-    return asset
-      ? { outcome: 'picked', uri: asset.uri, name: asset.name }
-      : { outcome: 'cancelled' };
+    return asset ? { outcome: 'picked', uri: asset.uri } : { outcome: 'cancelled' };
   },
 };

@@ -48,8 +48,7 @@ export type ImageResizer = {
   ) => Promise<ResizedImage>;
 };
 
-type DocumentPickResult =
-  { outcome: 'picked'; uri: string; name: string } | { outcome: 'cancelled' };
+type DocumentPickResult = { outcome: 'picked'; uri: string } | { outcome: 'cancelled' };
 
 export type DocumentPicker = {
   /** `uri` is a temporary copy, which the caller deletes. */
