@@ -35,13 +35,10 @@ export function FieldError({
   }
 
   return (
-    <View
-      ref={viewRef}
-      accessible
-      role="alert"
-      className={`flex-row items-center gap-1.5 ${className}`}
-    >
-      <Icon icon={CircleAlert} size={14} color="danger" />
+    <View ref={viewRef} accessible role="alert" className={`flex-row gap-1.5 ${className}`}>
+      <View className="pt-0.5">
+        <Icon icon={CircleAlert} size={14} color="danger" />
+      </View>
       <Text size="secondary" color="danger" className="shrink">
         {message}
       </Text>

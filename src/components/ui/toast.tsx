@@ -20,10 +20,11 @@ const BRIEF_DURATION_MS = 2500;
 const EXTENDED_DURATION_MS = 6000;
 
 /** Clears the tab bar and the floating action button above it. */
-const TAB_SCREEN_OFFSET = 140;
+const FAB_OFFSET = 140;
+const FAB_ROUTES = ['(tabs)', '(tabs)/claims'];
 
-/** Clears the footer's button. */
-const STACK_SCREEN_OFFSET = 80;
+/** Clears the tab bar or a footer's button. */
+const DEFAULT_OFFSET = 80;
 
 const TOAST_STYLES = {
   success: { icon: CircleCheck, className: 'bg-text' },
@@ -84,8 +85,8 @@ function ToastCard({ message, description, tone = 'success', action }: ToastOpti
 }
 
 function ToastContainer(props: MessageComponentProps): ReactElement {
-  const [rootSegment] = useSegments();
-  const offset = rootSegment === '(tabs)' ? TAB_SCREEN_OFFSET : STACK_SCREEN_OFFSET;
+  const route = useSegments().join('/');
+  const offset = FAB_ROUTES.includes(route) ? FAB_OFFSET : DEFAULT_OFFSET;
   const marginBottom = useSafeAreaInsets().bottom + offset;
 
   return (

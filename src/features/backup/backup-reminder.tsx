@@ -29,7 +29,7 @@ export function BackupReminder(): ReactElement | null {
             Time for a backup
           </Text>
           <Text size="secondary" color="info">
-            None saved in the last 30 days.
+            None in the last 30 days.
           </Text>
         </View>
       </Touchable>
