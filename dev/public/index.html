@@ -32,6 +32,7 @@
       /* A phone sizes a multiline input to its text. */
       textarea {
         field-sizing: content;
+        resize: none;
       }
       * {
         scrollbar-width: none;
