@@ -34,6 +34,6 @@ it('counts days as UTC arithmetic does', () => {
   );
 });
 
-it('reads the date in the local time zone', () => {
-  expect(getLocalDate(new Date(2026, 3, 6, 0, 30))).toBe('2026-04-06');
+it('reads 00:30 British Summer Time as the local date, not the UTC date', () => {
+  expect(getLocalDate(new Date('2026-04-05T23:30:00Z'))).toBe('2026-04-06');
 });

@@ -30,7 +30,7 @@ it('records the time of consent', async () => {
   fireEvent.press(screen.getByRole('switch'));
   await pressButton('Agree and turn on');
 
-  expect(await screen.findByText(/^You agreed on \d Jan 2027 at \d\d:\d\d\.$/)).toBeOnTheScreen();
+  expect(await screen.findByText('You agreed on 8 Jan 2027 at 12:00.')).toBeOnTheScreen();
   expect(await getReaderSettings(database)).toMatchObject({ aiEnabled: true, aiConsentAt: NOW });
 });
 

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { UserError } from '@/lib/user-error';
 import { readManifest } from '@test/backup/archives';
 import { createPopulatedServices, exportArchive } from '@test/backup/operations';
 import { createTestServices } from '@test/services';
@@ -23,22 +24,32 @@ beforeAll(async () => {
   archive = await exportArchive(await createPopulatedServices());
 });
 
-/** Returns the decoded manifest, or the UserError. */
 function decodeEditedManifest(edit: (manifest) => unknown) {
   const manifest = readManifest(archive);
   manifest.tables.allowanceRates.splice(1);
   edit(manifest);
 
-  try {
-    return decodeManifest(strToU8(JSON.stringify(manifest)));
-  } catch (error) {
-    expect(error.name).toBe('UserError');
-    return error;
-  }
+  return decodeManifest(strToU8(JSON.stringify(manifest)));
 }
 
 function decodeEditedRow(tableName: string, changes: object) {
   return decodeEditedManifest(({ tables }) => Object.assign(tables[tableName][0], changes));
+}
+
+/** Returns null when the edit is refused with a UserError. */
+function tryDecodeEditedRow(tableName: string, changes: object) {
+  try {
+    return decodeEditedRow(tableName, changes);
+  } catch (error) {
+    if (error instanceof UserError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+function matchUserMessage(text: string) {
+  return expect.objectContaining({ userMessage: expect.stringContaining(text) });
 }
 
 it.each([
@@ -47,9 +58,9 @@ it.each([
   [{ exportedAt: 'yesterday' }, '“exportedAt” is missing or invalid'],
   [{ tables: {} }, '“tables.allowanceRates” is missing or invalid'],
 ])('refuses a manifest with %j', (changes, expectedCause) => {
-  const error = decodeEditedManifest((manifest) => Object.assign(manifest, changes));
-
-  expect(error.userMessage).toContain(expectedCause);
+  expect(() => decodeEditedManifest((manifest) => Object.assign(manifest, changes))).toThrow(
+    matchUserMessage(expectedCause),
+  );
 });
 
 it.each([
@@ -61,22 +72,22 @@ it.each([
   ['journeys', { eventId: 'unknown' }, 'journey 1 refers to an event that is missing'],
   ['receipts', { fileName: 'second.jpg' }, 'receipt 2 is a duplicate'],
 ])('names the fault in %s with %j', (tableName, changes, expectedCause) => {
-  expect(decodeEditedRow(tableName, changes).userMessage).toContain(expectedCause);
+  expect(() => decodeEditedRow(tableName, changes)).toThrow(matchUserMessage(expectedCause));
 });
 
 it.each(['../SQLite/daysack.db', '../a.jpg', 'a/b.jpg', 'a\\b.jpg', '%2e%2e.jpg', 'a.jpg\n', ''])(
   'refuses the receipt file name %j',
   (fileName) => {
-    const error = decodeEditedRow('receipts', { fileName });
-
-    expect(error.userMessage).toContain('receipt 1 has an invalid “fileName”');
+    expect(() => decodeEditedRow('receipts', { fileName })).toThrow(
+      matchUserMessage('receipt 1 has an invalid “fileName”'),
+    );
   },
 );
 
 it.each(TABLE_NAMES)('refuses a duplicate primary key in %s', (tableName) => {
-  const error = decodeEditedManifest(({ tables }) => tables[tableName].push(tables[tableName][0]));
-
-  expect(error.userMessage).toContain('is a duplicate');
+  expect(() =>
+    decodeEditedManifest(({ tables }) => tables[tableName].push(tables[tableName][0])),
+  ).toThrow(matchUserMessage('is a duplicate'));
 });
 
 it.each(TABLE_NAMES)('accepts no value in %s that the database rejects', async (tableName) => {
@@ -85,9 +96,9 @@ it.each(TABLE_NAMES)('accepts no value in %s that the database rejects', async (
 
   const acceptedManifests = fieldNames
     .flatMap((name) =>
-      BOUNDARY_VALUES.map((value) => decodeEditedRow(tableName, { [name]: value })),
+      BOUNDARY_VALUES.map((value) => tryDecodeEditedRow(tableName, { [name]: value })),
     )
-    .filter((result) => 'tables' in result);
+    .filter((manifest) => manifest !== null);
 
   expect(acceptedManifests).not.toHaveLength(0);
   for (const { tables } of acceptedManifests) {
