@@ -9,6 +9,20 @@ import { TextInput, type TextInputProps } from '../ui/text-input';
 /** On Android a right-aligned input captures vertical drags, so the form would not scroll from it. */
 const VALUE_ALIGNMENT = Platform.OS === 'android' ? 'text-left' : 'text-right';
 
+/** Return closes the keyboard, as it does in a single-line input. */
+const MULTILINE_PROPS: TextInputProps = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  enterKeyHint: 'done',
+  // The input grows with its text. On iOS it would otherwise capture the form's vertical drags.
+  scrollEnabled: false,
+};
+
+/** Pasted or dictated text can contain line breaks, which submitBehavior does not intercept. */
+function replaceLineBreaks(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
 export type TextRowProps = TextInputProps & {
   field: FormField<string>;
   label: string;
@@ -18,6 +32,7 @@ export type TextRowProps = TextInputProps & {
   accessory?: ReactNode;
 };
 
+/** Free text wraps. An input with `inputMode` or `secureTextEntry` stays on one line. */
 export function TextRow({
   field,
   label,
@@ -25,6 +40,11 @@ export function TextRow({
   accessory,
   ...inputProps
 }: TextRowProps): ReactElement {
+  const isMultiline = inputProps.inputMode === undefined && !inputProps.secureTextEntry;
+
+  // iOS aligns multiline text to the top, so padding centres its first line in the row.
+  const sizeClassName = isMultiline ? 'py-4 text-body' : 'text-input';
+
   return (
     <View>
       <View className="flex-row items-center gap-3 px-4">
@@ -37,8 +57,9 @@ export function TextRow({
         <TextInput
           aria-label={label}
           value={field.state.value}
-          onChangeText={field.handleChange}
-          className={`min-h-13 flex-1 font-medium text-input ${isLabelHidden ? '' : VALUE_ALIGNMENT}`}
+          onChangeText={(text) => field.handleChange(replaceLineBreaks(text))}
+          className={`min-h-13 flex-1 font-medium ${sizeClassName} ${isLabelHidden ? '' : VALUE_ALIGNMENT}`}
+          {...(isMultiline && MULTILINE_PROPS)}
           {...inputProps}
         />
       </View>
