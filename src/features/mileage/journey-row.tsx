@@ -13,6 +13,7 @@ import { useToday } from '@/lib/today';
 
 import { formatDistance, formatMileCount } from './distance';
 import { useAdvanceJourneyStatus } from './hooks';
+import { JourneyTitle } from './journey-title';
 import { hasMissingPostcode } from './postcode';
 import type { JourneyWithVehicle } from './queries';
 
@@ -51,7 +52,7 @@ export const JourneyRow = memo(function JourneyRow({ journey }: JourneyRowProps)
       recordId={journey.id}
       status={journey.status}
       aria-label={getAccessibleName(journey, dateText)}
-      title={`${journey.fromLocation} → ${journey.toLocation}`}
+      title={<JourneyTitle journey={journey} />}
       subtitle={
         <>
           {dateText} · {detail}

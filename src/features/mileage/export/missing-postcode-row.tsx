@@ -8,6 +8,8 @@ import type { JourneyRecord } from '@/lib/database/schema/journeys';
 import { formatDate } from '@/lib/date-format';
 import { useToday } from '@/lib/today';
 
+import { JourneyTitle } from '../journey-title';
+
 function describeMissingPostcodes({ startPostcode, endPostcode }: JourneyRecord): string {
   if (startPostcode === null && endPostcode === null) {
     return 'No postcodes';
@@ -23,7 +25,7 @@ export function MissingPostcodeRow({ journey }: { journey: JourneyRecord }): Rea
   return (
     <ListRow
       aria-label={`${fromLocation} to ${toLocation}, ${subtitle}`}
-      title={`${fromLocation} → ${toLocation}`}
+      title={<JourneyTitle journey={journey} />}
       subtitle={subtitle}
       leading={<IconTile icon={MapPin} tone="warning" />}
       hasChevron
