@@ -25,6 +25,7 @@ import { useSelectedTaxYear } from './selected-tax-year';
 import { SummaryCard } from './summary-card';
 import type { TaxYear } from './tax-year';
 import { TaxYearSelector } from './tax-year-selector';
+import { UnconfirmedRatesNotice } from './unconfirmed-rates-notice';
 import { UnpaidMmaNotice } from './unpaid-mma-notice';
 
 const QUERY_KEYS = [['mileage']];
@@ -53,6 +54,7 @@ function TaxYearOverview({ summary, latestJourneyDate }: TaxYearOverviewProps): 
           onPress={() => router.navigate({ pathname: '/mileage/export', params: { taxYear } })}
         />
       </View>
+      <UnconfirmedRatesNotice relief={summary} />
       <UnpaidMmaNotice totals={summary} />
     </View>
   );

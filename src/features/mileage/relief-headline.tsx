@@ -35,7 +35,7 @@ export function ReliefHeadline({ relief, reliefCaption }: ReliefHeadlineProps): 
         </Text>
       )}
       {hasExcess && (
-        <Text size="secondary" weight="medium" color="warning">
+        <Text size="secondary" weight="medium" color="warning" className="mt-1">
           {hasRelief
             ? `You also have a taxable excess of ${formatPence(relief.taxableExcessPence)}`
             : 'You were paid more than HMRC’s approved amount'}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -14,7 +15,6 @@ import { BandProgress } from './band-progress';
 import { formatMiles } from './distance';
 import { ReliefHeadline } from './relief-headline';
 import { calculateTaxSavingPence, type TaxRelief } from './tax-relief';
-import { UnconfirmedRatesNotice } from './unconfirmed-rates-notice';
 
 /** Covers the card's top right corner, so that a full touch target adds no height to the card. */
 function BreakdownLink(): ReactElement {
@@ -36,6 +36,23 @@ function BreakdownLink(): ReactElement {
   );
 }
 
+/** Two payments take a line of their own, so that the card's four tiles form a grid. */
+function PaymentTiles({ relief }: { relief: TaxRelief }): ReactElement {
+  const mmaTile = <StatTile label="MMA received" value={formatPence(relief.mmaPence)} />;
+  if (relief.otherPaymentsPence === 0) {
+    return mmaTile;
+  }
+
+  return (
+    <View className="w-full">
+      <StatRow>
+        {mmaTile}
+        <StatTile label="Other payments" value={formatPence(relief.otherPaymentsPence)} />
+      </StatRow>
+    </View>
+  );
+}
+
 export function SummaryCard({ relief }: { relief: TaxRelief }): ReactElement {
   const savingPence = calculateTaxSavingPence(relief.reliefPence, BASIC_TAX_RATE_PERCENT);
 
@@ -49,13 +66,9 @@ export function SummaryCard({ relief }: { relief: TaxRelief }): ReactElement {
       <StatRow>
         <StatTile label="Business miles" value={formatMiles(relief.distanceTenthsOfMile)} />
         <StatTile label="Approved" value={formatPence(relief.approvedPence)} />
-        <StatTile label="MMA received" value={formatPence(relief.mmaPence)} />
-        {relief.otherPaymentsPence > 0 && (
-          <StatTile label="Other payments" value={formatPence(relief.otherPaymentsPence)} />
-        )}
+        <PaymentTiles relief={relief} />
       </StatRow>
       <BandProgress relief={relief} />
-      <UnconfirmedRatesNotice relief={relief} />
     </Card>
   );
 }

@@ -12,12 +12,17 @@ export function UnpaidMmaNotice({ totals }: { totals: MmaTotals }): ReactElement
     return null;
   }
 
+  const details = [
+    draft > 0 && `${formatPence(draft)} to submit`,
+    submitted > 0 && `${formatPence(submitted)} waiting`,
+  ];
+
   return (
     <Notice
       tone="info"
       icon={Banknote}
       title={`MOD owes you ${formatPence(totals.unpaidMmaPence)} in MMA`}
-      message={`${formatPence(draft)} to submit · ${formatPence(submitted)} waiting`}
+      message={details.filter(Boolean).join(' · ')}
     />
   );
 }

@@ -16,7 +16,7 @@ import { otherPaymentsSchema } from './other-payments-schema';
 import { useSaveOtherPayments, useTaxYearSummary } from '../hooks';
 import { useSelectedTaxYear } from '../selected-tax-year';
 
-const TITLE = 'Other travel payments';
+const TITLE = 'Other payments';
 
 function OtherPaymentsForm({ taxYear, otherPaymentsPence }: TaxYearPaymentRecord): ReactElement {
   const { mutateAsync: savePayments } = useSaveOtherPayments();

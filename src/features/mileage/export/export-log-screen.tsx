@@ -27,7 +27,7 @@ import { getTaxYear, getTaxYearRange, parseTaxYear, type TaxYear } from '../tax-
 const SHARE_OPTIONS: ShareOption<MileageLog>[] = [
   {
     title: 'PDF log',
-    subtitle: 'Summary and journeys, for HMRC',
+    subtitle: 'The full log, for HMRC',
     icon: FileText,
     createFile: createLogPdf,
   },
@@ -51,7 +51,7 @@ function EmptyLog({ taxYear }: { taxYear: TaxYear }): ReactElement {
       <EmptyState
         icon={Route}
         title="Nothing to export yet"
-        message={`You have no journeys from ${formatDocumentPeriod(getTaxYearRange(taxYear))}. Add one, or go back and choose another year.`}
+        message={`You have no journeys from\n${formatDocumentPeriod(getTaxYearRange(taxYear))}. Add one, or go back and choose another year.`}
       >
         <AddJourneyButton taxYear={taxYear} />
       </EmptyState>

@@ -32,9 +32,9 @@ export function LogOverview({ relief, incompleteCount }: LogOverviewProps): Reac
           <StatTile label="Approved" value={formatPence(relief.approvedPence)} />
           <StatTile label="Received" value={formatPence(relief.receivedPence)} />
         </StatRow>
-        <UnconfirmedRatesNotice relief={relief} />
       </Card>
 
+      <UnconfirmedRatesNotice relief={relief} />
       {incompleteCount > 0 ? (
         <Notice
           tone="warning"

@@ -83,7 +83,7 @@ export function DetailsSection({ form, canAddReturn }: DetailsSectionProps): Rea
         )}
       </RowGroup>
       <Text size="secondary" color="text-muted" className="px-1 pt-2">
-        Duty travel only. Ordinary commuting does not count.
+        Duty travel only, not ordinary commuting.
       </Text>
     </>
   );

@@ -17,7 +17,8 @@ export function CopyJourneyButtons({ journeyId }: { journeyId: string }): ReactE
   return (
     <View className="flex-row flex-wrap gap-2 pb-3">
       <Button
-        label="Add return journey"
+        label="Add return"
+        aria-label="Add return journey"
         icon={ArrowLeftRight}
         variant="surface"
         size="medium"
@@ -47,7 +48,7 @@ export function DeleteJourneyButton({
   allowExit,
 }: DeleteJourneyButtonProps): ReactElement {
   const { mutateAsync: deleteJourney } = useDeleteJourney();
-  const description = `${journey.fromLocation} to ${journey.toLocation} on ${formatDateWithYear(journey.date)}`;
+  const description = `Your journey to ${journey.toLocation} on ${formatDateWithYear(journey.date)}`;
 
   return (
     <DeleteRecordButton
