@@ -29,9 +29,11 @@ export function OnboardingStep({
     <>
       <ScreenScrollView>
         {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
-          <Card aria-hidden className="mt-6 mb-9 w-72 self-center" style={ILLUSTRATION_CARD_STYLE}>
-            {illustration}
-          </Card>
+          <View className="grow items-center justify-center pt-4 pb-8">
+            <Card aria-hidden className="w-72" style={ILLUSTRATION_CARD_STYLE}>
+              {illustration}
+            </Card>
+          </View>
         )}
         <Text role="heading" size="title" weight="bold" className="mb-4">
           {title}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
 import { CountryFlag } from '@/components/ui/country-flag';
 import { HeroAmount } from '@/components/ui/hero-amount';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -20,12 +21,12 @@ const NOTICES = [
   {
     icon: Smartphone,
     title: 'Stays on your phone',
-    message: 'No account, no tracking. Works with no signal.',
+    message: 'No account, no tracking, no signal needed.',
   },
   {
     icon: Archive,
     title: 'You keep the backup',
-    message: 'Make one in case you lose or change phones.',
+    message: 'Make one in case you lose your phone.',
   },
   { icon: Info, title: 'Not an official app', message: INDEPENDENCE_NOTICE },
 ];
@@ -68,17 +69,19 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactEl
         </>
       }
     >
-      {NOTICES.map(({ icon, title, message }) => (
-        <View key={title} accessible className="flex-row items-center gap-3">
-          <IconTile icon={icon} tone="accent" />
-          <View className="flex-1">
-            <Text weight="medium">{title}</Text>
-            <Text size="secondary" color="text-muted">
-              {message}
-            </Text>
+      <RowGroup>
+        {NOTICES.map(({ icon, title, message }) => (
+          <View key={title} accessible className="flex-row items-center gap-3 px-4 py-3">
+            <IconTile icon={icon} tone="accent" />
+            <View className="flex-1">
+              <Text weight="medium">{title}</Text>
+              <Text size="secondary" color="text-muted">
+                {message}
+              </Text>
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </RowGroup>
     </OnboardingStep>
   );
 }
