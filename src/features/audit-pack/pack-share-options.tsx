@@ -12,14 +12,14 @@ import { createPackZip } from './pack-zip';
 
 const PDF_OPTION: ShareOption<AuditPack> = {
   title: 'PDF document',
-  subtitle: 'The summary, then each receipt',
+  subtitle: 'Summary and receipts',
   icon: FileText,
   createFile: createPackPdf,
 };
 
 const ZIP_OPTION: ShareOption<AuditPack> = {
   title: 'ZIP file',
-  subtitle: 'Summary, CSV and full-size images',
+  subtitle: 'Summary, CSV and photos',
   icon: FolderArchive,
   createFile: createPackZip,
 };

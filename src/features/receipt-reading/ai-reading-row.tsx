@@ -22,7 +22,7 @@ export function AiReadingRow(): ReactElement {
 
   return (
     <View className="flex-row items-center pr-4">
-      <View className="-mr-3 flex-1">
+      <View className="-mr-1 flex-1">
         <ListRow
           title="AI receipt reading"
           subtitle={setup ? READER_STATUS_TEXT[getReaderStatus(setup)] : fallbackText}

@@ -20,7 +20,7 @@ import {
 } from './appearance';
 
 const OPTION_DETAILS: Record<Appearance, { icon: LucideIcon; description: string }> = {
-  system: { icon: SunMoon, description: 'Follows your phone’s setting' },
+  system: { icon: SunMoon, description: 'Follows your phone' },
   light: { icon: Sun, description: 'Easier to read in daylight' },
   dark: { icon: Moon, description: 'Gives off less light at night' },
 };
@@ -39,7 +39,12 @@ export function AppearanceScreen(): ReactElement {
               key={appearance}
               title={APPEARANCE_LABELS[appearance]}
               subtitle={OPTION_DETAILS[appearance].description}
-              leading={<IconTile icon={OPTION_DETAILS[appearance].icon} />}
+              leading={
+                <IconTile
+                  icon={OPTION_DETAILS[appearance].icon}
+                  tone={appearance === selectedAppearance ? 'accent' : 'neutral'}
+                />
+              }
               isSelected={appearance === selectedAppearance}
               onPress={() => setAppearance(flagStore, appearance)}
             />

@@ -39,7 +39,7 @@ export function DeleteVehicleButton({
   return (
     <DeleteRecordButton
       recordName="vehicle"
-      confirmationMessage={`${vehicle.label} will be removed from your vehicles. No journeys use it.`}
+      confirmationMessage={`${vehicle.label} has no journeys. It will be removed from your vehicles.`}
       deleteRecord={() => deleteVehicle(vehicle.id)}
       allowExit={allowExit}
     />

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { formatCount } from '@/lib/count-format';
 
 import { FUEL_TYPE_LABELS } from './fuel-types';
@@ -30,7 +31,7 @@ function VehicleRow({ vehicle }: { vehicle: VehicleWithJourneyCount }): ReactEle
 
   return (
     <ListRow
-      title={vehicle.label}
+      title={<Text weight="medium">{vehicle.label}</Text>}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconTile icon={VEHICLE_ICONS[vehicle.kind]} tone="accent" />}
       hasChevron
