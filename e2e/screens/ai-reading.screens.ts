@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import {
+  captureRoutes,
+  captureScreen,
+  captureScrolledScreen,
+  captureToast,
+} from '../support/capture';
 import { fillField, getVisibleText, pressButton } from '../support/controls';
 import { READER_SEED } from '../support/receipts';
 import { tryWithReceipt } from '../support/trial-reading';
@@ -30,10 +35,8 @@ test('validation', async ({ page }) => {
 
   await fillField(page, 'Endpoint', 'http://reader.example/v1');
   await fillField(page, 'API key', 'two words');
-  await pressButton(page, 'Save');
-  await page.getByRole('status').waitFor({ state: 'detached' });
 
-  await captureScreen(page, 'ai-reading-validation');
+  await captureToast(page, 'ai-reading-validation', () => pressButton(page, 'Save'));
 });
 
 test('changed provider', async ({ page }) => {
@@ -41,7 +44,11 @@ test('changed provider', async ({ page }) => {
 
   await fillField(page, 'Endpoint', 'https://gateway.another-provider.example/compatible/v1');
 
-  await captureScreen(page, 'ai-reading-changed-provider');
+  await captureScrolledScreen(
+    page,
+    'ai-reading-changed-provider',
+    getVisibleText(page, /^This is a different provider/),
+  );
 });
 
 test('key removal', async ({ page }) => {
@@ -60,9 +67,12 @@ for (const [reader, expectedTitle] of [
     await openReadySettings(page, { reader });
 
     await tryWithReceipt(page);
-    await getVisibleText(page, expectedTitle).waitFor();
 
-    await captureScreen(page, `ai-reading-trial-${reader}`);
+    await captureScrolledScreen(
+      page,
+      `ai-reading-trial-${reader}`,
+      getVisibleText(page, expectedTitle),
+    );
   });
 }
 
@@ -70,7 +80,10 @@ test('trial with the library denied', async ({ page }) => {
   await openReadySettings(page, { library: 'denied' });
 
   await pressButton(page, 'Try with a receipt');
-  await getVisibleText(page, 'Couldn’t try it').waitFor();
 
-  await captureScreen(page, 'ai-reading-trial-denied');
+  await captureScrolledScreen(
+    page,
+    'ai-reading-trial-denied',
+    getVisibleText(page, 'Couldn’t try it'),
+  );
 });

@@ -7,8 +7,8 @@ import {
 } from '@dev/seed/factories';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
-import { getButton, getVisibleText, pressButton } from '../support/controls';
+import { captureRoutes, captureScreen, captureToast } from '../support/capture';
+import { getButton, pressButton } from '../support/controls';
 import { buildPackSeed } from '../support/export-seeds';
 import { captureDocument } from '../support/shared-file';
 
@@ -95,8 +95,5 @@ test('PDF failure', async ({ page }) => {
     };
   });
 
-  await pressButton(page, /^PDF/);
-  await getVisibleText(page, 'Couldn’t make the file').waitFor();
-
-  await captureScreen(page, 'audit-pack-failure');
+  await captureToast(page, 'audit-pack-failure', () => pressButton(page, /^PDF/));
 });

@@ -59,6 +59,14 @@ test('backup, export error', async ({ page }) => {
   await captureScreen(page, 'backup-export-error');
 });
 
+test('backup, save confirmation', async ({ page }) => {
+  await openApp(page, '/backup', { seed });
+  await downloadBackup(page);
+  await page.getByText('Did you save the backup?').waitFor();
+
+  await captureScreen(page, 'backup-save-confirmation');
+});
+
 test('backup, missing image', async ({ page }) => {
   await openApp(page, '/backup', { seed: seedWithMissingImage });
   await downloadBackup(page);

@@ -3,7 +3,13 @@ import { expect } from '@playwright/test';
 import { buildClaim, buildEvent, buildReceipt } from '@dev/seed/factories';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import {
+  captureRoutes,
+  captureScreen,
+  captureScrolledScreen,
+  captureSheet,
+  captureToast,
+} from '../support/capture';
 import { fillField, getButton, getVisibleText, openPicker, pressButton } from '../support/controls';
 
 const event = buildEvent({ claimLimitPence: 90000 });
@@ -16,6 +22,8 @@ test('largest amount and longest text, over the limit', async ({ page }) => {
   await fillField(page, 'Amount', '100,000.00');
 
   await captureScreen(page, 'claim-form-over-limit');
+  await captureScrolledScreen(page, 'claim-form-long-description', page.getByLabel('Description'));
+  await captureToast(page, 'claim-saved-over-limit', () => pressButton(page, 'Save claim'));
 });
 
 test('validation errors', async ({ page }) => {
@@ -23,18 +31,32 @@ test('validation errors', async ({ page }) => {
 
   await fillField(page, 'Amount', '1,234');
   await fillField(page, 'Description', 'x'.repeat(121));
-  await pressButton(page, 'Save claim');
 
-  await captureScreen(page, 'claim-form-validation');
+  await captureToast(page, 'claim-form-validation', () => pressButton(page, 'Save claim'));
 });
 
 test('overdue draft outside its event', async ({ page }) => {
   const claim = buildClaim({ eventId: event.id, date: '2026-10-01', category: 'travel' });
 
   await openApp(page, `/claims/${claim.id}`, { seed: { events: [event], claims: [claim] } });
-  await getVisibleText(page, 'This date is outside the event').waitFor();
 
-  await captureScreen(page, 'claim-form-outside-event');
+  await captureScrolledScreen(
+    page,
+    'claim-form-outside-event',
+    getVisibleText(page, 'This date is outside the event'),
+  );
+});
+
+test('day with meals provided', async ({ page }) => {
+  await openApp(page, '/claims/new', {
+    seed: { events: [{ ...event, excludedDates: ['2027-01-08'] }] },
+  });
+
+  await captureScrolledScreen(
+    page,
+    'claim-form-meals-provided',
+    getVisibleText(page, 'Meals are provided on this day'),
+  );
 });
 
 test.describe('paid claim', () => {
@@ -66,13 +88,15 @@ test.describe('paid claim', () => {
   });
 });
 
-test('status picker', async ({ page }) => {
-  await openApp(page, '/claims/new');
+for (const label of ['Category', 'Status']) {
+  test(`${label} picker`, async ({ page }) => {
+    await openApp(page, '/claims/new');
 
-  await openPicker(page, 'Status');
-
-  await captureScreen(page, 'claim-form-status-picker');
-});
+    await captureSheet(page, `claim-form-${label.toLowerCase()}-picker`, () =>
+      openPicker(page, label),
+    );
+  });
+}
 
 test('failed save', async ({ page }) => {
   await openApp(page, '/claims/new', { query: { fail: 'insert into "claims"' } });
@@ -86,12 +110,6 @@ test('failed save', async ({ page }) => {
 
 captureRoutes([
   ['claim-form-new', '/claims/new', { seed: { events: [event] } }, 'Left today'],
-  [
-    'claim-form-meals-provided',
-    '/claims/new',
-    { seed: { events: [{ ...event, excludedDates: ['2027-01-08'] }] } },
-    'Meals are provided on this day',
-  ],
   ['claim-form-loading', '/claims/1', { query: { stall: 'from "claims"' } }, 'Edit claim'],
   ['claim-form-error', '/claims/1', { query: { fail: 'from "claims"' } }, 'Retry'],
   ['claim-form-missing', '/claims/1', {}, 'Go back'],

@@ -5,7 +5,12 @@ import { buildSampleSeed } from '@dev/seed/sample-seed';
 import { TODAY } from '@test/fixed-clock';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import {
+  captureRoutes,
+  captureScreen,
+  captureScrolledScreen,
+  captureToast,
+} from '../support/capture';
 import { getButton, getVisibleText, pressButton, selectTab } from '../support/controls';
 import { startTouchDrag, swipeRow } from '../support/swipe';
 
@@ -31,18 +36,13 @@ test('during a swipe', async ({ page }) => {
 test('undo', async ({ page }) => {
   await openSample(page);
 
-  await swipeRow(getButton(page, /^Lunch Today/));
-  await getButton(page, /^Lunch Today.*Submitted$/).waitFor();
-
-  // The toast closes before captureScreen could cover every size and theme.
-  await page.screenshot({ path: 'output/screenshots/claims-undo.390.light.png' });
+  await captureToast(page, 'claims-undo', () => swipeRow(getButton(page, /^Lunch Today/)));
 });
 
 test('event sections', async ({ page }) => {
   await openApp(page, '/events/exercise', { seed: buildSampleSeed(TODAY) });
-  await getButton(page, 'Mark all paid').waitFor();
 
-  await captureScreen(page, 'claims-event-sections');
+  await captureScrolledScreen(page, 'claims-event-sections', getButton(page, 'Mark all submitted'));
 });
 
 test('due drafts', async ({ page }) => {

@@ -1,10 +1,12 @@
+import { expect } from '@playwright/test';
+
 import { buildClaim, buildEvent } from '@dev/seed/factories';
 import { buildSampleSeed } from '@dev/seed/sample-seed';
 import { TODAY } from '@test/fixed-clock';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
-import { fillField, openPicker, pickDate, pressButton } from '../support/controls';
+import { captureRoutes, captureScreen, captureSheet, captureToast } from '../support/capture';
+import { fillField, getVisibleText, openPicker, pickDate, pressButton } from '../support/controls';
 
 const sample = { seed: buildSampleSeed(TODAY) };
 
@@ -57,21 +59,38 @@ captureRoutes([
   ['event-detail-largest', '/events/event', largest, 'Days'],
   ['event-detail-deleted', '/events/deleted', {}, 'Go back'],
   ['event-detail-loading', '/events/event', { query: { stall: 'from "events"' } }, 'Event'],
+  ['event-detail-error', '/events/event', { query: { fail: 'from "events"' } }, 'Retry'],
   ['event-days', '/events/exercise/days', sample, 'Today'],
   ['event-days-meals-provided', '/events/event/days', overAllowance, 'Today'],
-  ['event-days-largest', '/events/event/days', largest, 'Today'],
   ['event-form-new', '/events/new', {}, 'Save event'],
   ['event-form-edit', '/events/exercise/edit', sample, 'Save event'],
   ['event-form-no-rate', '/events/new?countryCode=TR', sample, /^Overlaps/],
   ['event-form-largest', '/events/event/edit', largest, 'Save event'],
 ]);
 
+test('day list of the longest event', async ({ page }) => {
+  await openApp(page, '/events/event', largest);
+  await pressButton(page, 'Day by day');
+
+  // The list scrolls to today only when it opens, and a resize changes its row offsets.
+  await captureScreen(page, 'event-days-largest', async () => {
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Day by day');
+    await expect(getVisibleText(page, 'Today').last()).toBeInViewport();
+  });
+});
+
+test('undo after setting all days', async ({ page }) => {
+  await openApp(page, '/events/exercise/days', sample);
+
+  await captureToast(page, 'event-days-undo', () => pressButton(page, 'Set all days'));
+});
+
 test('event form validation', async ({ page }) => {
   await openApp(page, '/events/new');
   await pickDate(page, 'End date', '2027-01-02');
-  await pressButton(page, 'Save event');
 
-  await captureScreen(page, 'event-form-invalid');
+  await captureToast(page, 'event-form-invalid', () => pressButton(page, 'Save event'));
 });
 
 test('event form save failure', async ({ page }) => {
@@ -83,17 +102,18 @@ test('event form save failure', async ({ page }) => {
   await captureScreen(page, 'event-form-save-failed');
 });
 
-for (const [label, name] of [
-  ['Country', 'event-form-country-picker'],
-  ['Start date', 'event-form-date-picker'],
-]) {
-  test(name, async ({ page }) => {
-    await openApp(page, '/events/new', sample);
-    await openPicker(page, label);
+test('country picker', async ({ page }) => {
+  await openApp(page, '/events/new', sample);
+  await openPicker(page, 'Country');
 
-    await captureScreen(page, name);
-  });
-}
+  await captureScreen(page, 'event-form-country-picker');
+});
+
+test('date picker', async ({ page }) => {
+  await openApp(page, '/events/new');
+
+  await captureSheet(page, 'event-form-date-picker', () => openPicker(page, 'Start date'));
+});
 
 test('discard dialog', async ({ page }) => {
   await openApp(page, '/events/new');
@@ -111,9 +131,15 @@ test('event deletion dialog', async ({ page }) => {
   await captureScreen(page, 'event-form-delete');
 });
 
-test('event picker', async ({ page }) => {
-  await openApp(page, '/claims/new', sample);
-  await openPicker(page, 'Event');
+for (const [name, options] of Object.entries({
+  'event-picker': sample,
+  'event-picker-empty': {},
+  'event-picker-largest': largest,
+})) {
+  test(name, async ({ page }) => {
+    await openApp(page, '/claims/new', options);
+    await openPicker(page, 'Event');
 
-  await captureScreen(page, 'event-picker');
-});
+    await captureScreen(page, name);
+  });
+}

@@ -1,7 +1,7 @@
 import { buildJourney, buildVehicle } from '@dev/seed/factories';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen, captureScrolledScreen } from '../support/capture';
 import { getButton } from '../support/controls';
 import { buildLogSeed } from '../support/export-seeds';
 import { captureDocument } from '../support/shared-file';
@@ -45,6 +45,7 @@ test('log with the largest values and unconfirmed rates', async ({ page }) => {
   await getButton(page, /^PDF/).waitFor();
 
   await captureScreen(page, 'export-log-largest');
+  await captureScrolledScreen(page, 'export-log-longest-row', getButton(page, /^Llanfair/));
   await captureDocument(page, 'export-log-largest');
 });
 

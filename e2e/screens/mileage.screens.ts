@@ -1,6 +1,11 @@
 import { MAXIMUM_SEED, MIXED_SEED, TYPICAL_SEED } from './mileage-seeds';
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import {
+  captureRoutes,
+  captureScrolledScreen,
+  captureSheet,
+  captureToast,
+} from '../support/capture';
 import { fillField, getButton, getVisibleText, openPicker, pressButton } from '../support/controls';
 import { swipeRow } from '../support/swipe';
 
@@ -22,46 +27,51 @@ captureRoutes([
   ['mileage-breakdown-maximum', BREAKDOWN_PATH, { seed: MAXIMUM_SEED }, 'Approved amount'],
   ['mileage-breakdown-loading', BREAKDOWN_PATH, { query: { stall: JOURNEYS_SQL } }, /breakdown/],
   ['mileage-breakdown-error', BREAKDOWN_PATH, { query: { fail: JOURNEYS_SQL } }, 'Retry'],
+  ['mileage-other-payments', '/mileage/other-payments', { seed: MIXED_SEED }, 'Save payments'],
 ]);
 
 test('event journeys', async ({ page }) => {
   await openApp(page, '/events/event', { seed: MAXIMUM_SEED });
 
-  await getButton(page, /^Defence School/).scrollIntoViewIfNeeded();
+  await captureScrolledScreen(page, 'mileage-event-journeys', getButton(page, /^Defence School/));
+});
 
-  await captureScreen(page, 'mileage-event-journeys');
+test('tab: journey rows', async ({ page }) => {
+  await openApp(page, '/mileage', { seed: TYPICAL_SEED });
+
+  await captureScrolledScreen(page, 'mileage-journeys', getButton(page, /^Colchester/));
 });
 
 test('tab: tax year sheet', async ({ page }) => {
   await openApp(page, '/mileage', { seed: TYPICAL_SEED });
 
-  await openPicker(page, 'Tax year');
-
-  await captureScreen(page, 'mileage-tax-year-sheet');
+  await captureSheet(page, 'mileage-tax-year-sheet', () => openPicker(page, 'Tax year'));
 });
 
 test('tab: undo after a swipe', async ({ page }) => {
   await openApp(page, '/mileage', { seed: TYPICAL_SEED });
 
-  await swipeRow(getButton(page, /^Tidworth to Brize Norton/));
-  await getButton(page, 'Undo').waitFor();
-
-  await captureScreen(page, 'mileage-undo');
+  await captureToast(page, 'mileage-undo', () =>
+    swipeRow(getButton(page, /^Tidworth to Brize Norton/)),
+  );
 });
 
 test('breakdown: guidance', async ({ page }) => {
   await openApp(page, '/mileage/breakdown', { seed: MIXED_SEED });
 
-  await getVisibleText(page, /guidance only/).scrollIntoViewIfNeeded();
-
-  await captureScreen(page, 'mileage-breakdown-guidance');
+  await captureScrolledScreen(
+    page,
+    'mileage-breakdown-guidance',
+    getVisibleText(page, /guidance only/),
+  );
 });
 
 test('other payments: validation', async ({ page }) => {
   await openApp(page, '/mileage/other-payments');
 
   await fillField(page, 'Total for 2026-27', '1,234');
-  await pressButton(page, 'Save payments');
 
-  await captureScreen(page, 'mileage-other-payments-validation');
+  await captureToast(page, 'mileage-other-payments-validation', () =>
+    pressButton(page, 'Save payments'),
+  );
 });

@@ -4,7 +4,7 @@ import { buildSampleSeed } from '@dev/seed/sample-seed';
 import { NOW, TODAY } from '@test/fixed-clock';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen, captureToast } from '../support/capture';
 import { getVisibleText, pressButton } from '../support/controls';
 
 const sample = { seed: buildSampleSeed(TODAY) };
@@ -34,6 +34,7 @@ captureRoutes([
   ['rates-country-uk', '/rates/GB', {}, 'Create event here'],
   ['rates-country-custom', '/rates/NO', sample, 'Create event here'],
   ['rates-country-no-rate', '/rates/GS', {}, 'Create event here'],
+  ['rates-country-largest', '/rates/GS', largest, 'Create event here'],
   ['rates-custom-rate-form', '/rates/NO/custom-rate', sample, 'Save rate'],
   ['rates-table', '/rates/table', {}, 'Built in'],
 ]);
@@ -50,6 +51,12 @@ for (const [searchText, resultText, name] of [
     await captureScreen(page, name);
   });
 }
+
+test('custom rate validation', async ({ page }) => {
+  await openApp(page, '/rates/GS/custom-rate');
+
+  await captureToast(page, 'rates-custom-rate-validation', () => pressButton(page, 'Save rate'));
+});
 
 test('custom rate removal dialog', async ({ page }) => {
   await openApp(page, '/rates/NO', sample);
@@ -74,8 +81,6 @@ test('rate import confirmation', async ({ page }) => {
 
 test('imported rate table', async ({ page }) => {
   await importRateFile(page, 48);
-  await pressButton(page, 'Replace table');
-  await getVisibleText(page, 'Imported').waitFor();
 
-  await captureScreen(page, 'rates-table-imported');
+  await captureToast(page, 'rates-table-imported', () => pressButton(page, 'Replace table'));
 });

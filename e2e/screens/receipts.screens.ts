@@ -5,8 +5,9 @@ import { buildClaim, buildEvent, buildReaderSettings, buildReceipt } from '@dev/
 import type { Seed } from '@dev/seed/seed';
 
 import { openApp, test } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureScreen, captureScrolledScreen, captureSheet } from '../support/capture';
 import { getButton, getVisibleText, pressButton } from '../support/controls';
+import { waitForIdle } from '../support/idle';
 import { addReceipts, launchPicker, READER_SEED } from '../support/receipts';
 
 const GBP_READING = { aiState: 'done', aiTotalHundredths: 1840, aiCurrency: 'GBP' } as const;
@@ -35,7 +36,6 @@ for (const [state, readings] of Object.entries({
   foreign: [EUR_READING],
   failed: [FAILED_READING],
   several: [GBP_READING, EUR_READING, GBP_READING, FAILED_READING],
-  limit: Array(10).fill({}),
 })) {
   test(`form: ${state}`, async ({ page }) => {
     await openClaim(page, readings);
@@ -43,6 +43,12 @@ for (const [state, readings] of Object.entries({
     await captureScreen(page, `receipts-${state}`);
   });
 }
+
+test('form: limit', async ({ page }) => {
+  await openClaim(page, Array(10).fill({}));
+
+  await captureScrolledScreen(page, 'receipts-limit', getVisibleText(page, '10 of 10'));
+});
 
 test('form: reading', async ({ page }) => {
   // The request is intercepted and never answered.
@@ -58,7 +64,7 @@ test('form: reading', async ({ page }) => {
 test('form: AI reading without a key', async ({ page }) => {
   await openClaim(page, [{}], { readerSettings: [buildReaderSettings()] });
 
-  await captureScreen(page, 'receipts-no-key');
+  await captureScrolledScreen(page, 'receipts-no-key', getButton(page, /^AI reading needs a key/));
 });
 
 test('form: processing', async ({ page }) => {
@@ -67,7 +73,7 @@ test('form: processing', async ({ page }) => {
   await launchPicker(page, 'Library');
   await pressButton(page, 'Close sheet');
 
-  await captureScreen(page, 'receipts-processing');
+  await captureScrolledScreen(page, 'receipts-processing', getVisibleText(page, 'Adding…'));
 });
 
 test('form: unreadable image', async ({ page }) => {
@@ -75,25 +81,29 @@ test('form: unreadable image', async ({ page }) => {
 
   await addReceipts(page, [{ name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') }]);
 
-  await captureScreen(page, 'receipts-unreadable');
+  await captureScrolledScreen(
+    page,
+    'receipts-unreadable',
+    getVisibleText(page, '1 receipt not added'),
+  );
 });
 
 test('sheet', async ({ page }) => {
   await openApp(page, '/claims/new');
 
-  await pressButton(page, 'Add receipt');
-
-  await captureScreen(page, 'receipts-sheet');
+  await captureSheet(page, 'receipts-sheet', () => pressButton(page, 'Add receipt'));
 });
 
 for (const source of ['camera', 'library']) {
   test(`sheet: ${source} denied`, async ({ page }) => {
     await openApp(page, '/claims/new', { query: { [source]: 'denied' } });
 
-    await pressButton(page, 'Add receipt');
-    await pressButton(page, new RegExp(`^${source}`, 'i'));
-
-    await captureScreen(page, `receipts-${source}-denied`);
+    await captureSheet(page, `receipts-${source}-denied`, async () => {
+      await pressButton(page, 'Add receipt');
+      // A click while the sheet is opening scrolls its container, which displaces the sheet.
+      await waitForIdle(page);
+      await pressButton(page, new RegExp(`^${source}`, 'i'));
+    });
   });
 }
 

@@ -3,7 +3,7 @@ import type { Seed } from '@dev/seed/seed';
 import { TODAY } from '@test/fixed-clock';
 
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import { captureRoutes, captureScrolledScreen } from '../support/capture';
 
 const seed: Seed = {
   ...buildSampleSeed(TODAY),
@@ -20,14 +20,16 @@ captureRoutes([
 
 test('settings, last rows', async ({ page }) => {
   await openApp(page, '/settings');
-  await page.getByText('Daysack is independent').scrollIntoViewIfNeeded();
 
-  await captureScreen(page, 'settings-last-rows');
+  await captureScrolledScreen(page, 'settings-last-rows', page.getByText('Daysack is independent'));
 });
 
 test('about, data sources', async ({ page }) => {
   await openApp(page, '/about');
-  await page.getByText('The typeface is Inter').scrollIntoViewIfNeeded();
 
-  await captureScreen(page, 'settings-about-sources');
+  await captureScrolledScreen(
+    page,
+    'settings-about-sources',
+    page.getByText('The typeface is Inter'),
+  );
 });

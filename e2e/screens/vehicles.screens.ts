@@ -1,6 +1,6 @@
 import { MAXIMUM_SEED, MIXED_SEED } from './mileage-seeds';
 import { openApp, test } from '../support/app';
-import { captureRoutes, captureScreen } from '../support/capture';
+import { captureRoutes, captureScreen, captureToast } from '../support/capture';
 import { pickOption, pressButton } from '../support/controls';
 
 const VEHICLES_SQL = 'from "vehicles" order by';
@@ -11,14 +11,14 @@ captureRoutes([
   ['vehicles-empty', '/vehicles', {}, 'Add vehicle'],
   ['vehicles-loading', '/vehicles', { query: { stall: VEHICLES_SQL } }, 'Vehicles'],
   ['vehicles-error', '/vehicles', { query: { fail: VEHICLES_SQL } }, 'Retry'],
+  ['vehicle-form-new', '/vehicles/new', {}, 'Save vehicle'],
+  ['vehicle-form-maximum', '/vehicles/car', { seed: MAXIMUM_SEED }, 'Save vehicle'],
 ]);
 
 test('form validation', async ({ page }) => {
   await openApp(page, '/vehicles/new');
 
-  await pressButton(page, 'Save vehicle');
-
-  await captureScreen(page, 'vehicle-form-validation');
+  await captureToast(page, 'vehicle-form-validation', () => pressButton(page, 'Save vehicle'));
 });
 
 test('changed kind', async ({ page }) => {
@@ -32,9 +32,9 @@ test('changed kind', async ({ page }) => {
 test('blocked deletion', async ({ page }) => {
   await openApp(page, '/vehicles/car', { seed: MIXED_SEED });
 
-  await pressButton(page, 'Delete vehicle');
-
-  await captureScreen(page, 'vehicle-form-delete-blocked');
+  await captureToast(page, 'vehicle-form-delete-blocked', () =>
+    pressButton(page, 'Delete vehicle'),
+  );
 });
 
 test('delete dialog', async ({ page }) => {

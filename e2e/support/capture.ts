@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openApp, type OpenAppOptions, test } from './app';
-import { getVisibleText } from './controls';
+import { getButton, getVisibleText } from './controls';
 import { waitForIdle } from './idle';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
@@ -12,6 +12,9 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+
+/** The shortest duration of a toast. */
+const MIN_TOAST_DURATION_MS = 2500;
 
 const ACCESSIBILITY_RULES = [
   'aria-command-name',
@@ -52,7 +55,7 @@ async function saveStableScreenshot(page: Page, path: string) {
 }
 
 /** Saves the current screen in both themes at both sizes, and checks its names and contrast. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, onResize?: () => Promise<unknown>) {
   await waitForIdle(page);
 
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -60,6 +63,7 @@ export async function captureScreen(page: Page, name: string) {
 
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await onResize?.();
       await saveStableScreenshot(
         page,
         `${OUTPUT_DIRECTORY}/${name}.${viewport.width}.${colorScheme}.png`,
@@ -68,6 +72,40 @@ export async function captureScreen(page: Page, name: string) {
 
     expect.soft(await findAccessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+}
+
+/** For a state whose `element` is outside at least one viewport until it is scrolled to. */
+export async function captureScrolledScreen(page: Page, name: string, element: Locator) {
+  await captureScreen(page, name, async () => {
+    await waitForIdle(page);
+    await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  });
+}
+
+/** A sheet that is open during a resize can stop at the wrong height, so each size reopens it. */
+export async function captureSheet(page: Page, name: string, openSheet: () => Promise<unknown>) {
+  const closeButton = getButton(page, 'Close sheet');
+  await openSheet();
+
+  await captureScreen(page, name, async () => {
+    await closeButton.click();
+    await closeButton.waitFor({ state: 'detached' });
+    await openSheet();
+    await waitForIdle(page);
+  });
+}
+
+/** Captures the toast that `action` shows. Its timer is dropped, so it is in every screenshot. */
+export async function captureToast(page: Page, name: string, action: () => Promise<unknown>) {
+  await page.evaluate((minDelayMs) => {
+    const startTimer = window.setTimeout;
+
+    window.setTimeout = (callback, delayMs, ...parameters) =>
+      delayMs >= minDelayMs ? 0 : startTimer(callback, delayMs, ...parameters);
+  }, MIN_TOAST_DURATION_MS);
+  await action();
+
+  await captureScreen(page, name, () => page.getByRole('status').waitFor());
 }
 
 type RouteState = [
