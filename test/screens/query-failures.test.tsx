@@ -53,7 +53,9 @@ it('loads an event’s journeys when their error notice is pressed', async () =>
 
   await pressButton(/^Couldn’t load this event’s journeys/);
 
-  expect(await screen.findByText('Tidworth → Brize Norton')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Tidworth to Brize Norton/ }),
+  ).toBeOnTheScreen();
 });
 
 it('offers the recent tax years when the check for other years fails', async () => {
