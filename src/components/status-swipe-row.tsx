@@ -11,6 +11,7 @@ import type { ClaimStatus } from '@/lib/claim-status';
 import { Icon } from './ui/icon';
 import { ListRow, type ListRowProps } from './ui/list-row';
 import { MAX_DISPLAY_FONT_SCALE, Text } from './ui/text';
+import { useThemeColor } from './ui/theme';
 
 const ACTIVATION_DISTANCE = 12;
 const COMMIT_DISTANCE = 80;
@@ -65,6 +66,7 @@ export function StatusSwipeRow({
   const action = SWIPE_ACTIONS[status];
   const canAdvance = action !== null;
   const [statusAtDragStart, setStatusAtDragStart] = useState<ClaimStatus | null>(null);
+  const backgroundColor = useThemeColor('surface');
   const isTracking = useSharedValue(false);
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -113,15 +115,13 @@ export function StatusSwipeRow({
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false}>
         {statusAtDragStart !== null && <SwipeActionPanel status={statusAtDragStart} />}
-        <Animated.View style={offsetStyle}>
-          <View className="bg-surface">
-            <ListRow
-              {...rowProps}
-              accessibilityActions={action ? [{ name: 'advance', label: action.label }] : []}
-              onAccessibilityAction={() => onAdvance()}
-              onPress={pressUnlessDragged}
-            />
-          </View>
+        <Animated.View style={[{ backgroundColor }, offsetStyle]}>
+          <ListRow
+            {...rowProps}
+            accessibilityActions={action ? [{ name: 'advance', label: action.label }] : []}
+            onAccessibilityAction={() => onAdvance()}
+            onPress={pressUnlessDragged}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

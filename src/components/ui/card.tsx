@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 
@@ -15,9 +15,9 @@ export function Card({ tone = 'surface', className, ...props }: CardProps): Reac
   return <View className={getCardClassName({ tone, className })} {...props} />;
 }
 
-export function Divider(): ReactElement {
+export const Divider = memo(function Divider(): ReactElement {
   return <View className="mx-4 h-px bg-divider" />;
-}
+});
 
 /** A card of rows with a divider between each pair. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {

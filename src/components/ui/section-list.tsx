@@ -3,12 +3,18 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { RowGroupCell } from './card';
+import { useHasPainted } from './deferred';
 import { ListCell } from './list-cell';
 import { GUTTER } from './screen';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
 
-/** FlashList mounts this much beyond the screen before its first paint. */
+/** FlashList mounts this much beyond each edge of the screen. */
 const DRAW_DISTANCE = 125;
+
+const ITEMS_PER_SCREEN = 12;
+
+/** By default FlashList fills the screen two items at a time, with a layout pass for each pair. */
+const BATCH_OPTIONS = { initialDrawBatchSize: ITEMS_PER_SCREEN };
 
 export type ListSection<Row> = { key: string; header?: SectionHeaderProps; rows: readonly Row[] };
 
@@ -32,6 +38,8 @@ type SectionListProps<Row> = {
   scrollResetKey?: string;
   /** The key of the row at which the list opens. */
   initialRowKey?: string;
+  /** The rows and section headers that fit under `header`. The rest mount after the first frame. */
+  initialItemCount?: number;
   onEndReached?: () => void;
 };
 
@@ -62,6 +70,7 @@ export function SectionList<Row>({
   bottomPadding = GUTTER,
   scrollResetKey,
   initialRowKey,
+  initialItemCount = ITEMS_PER_SCREEN,
   onEndReached,
 }: SectionListProps<Row>): ReactElement {
   const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
@@ -69,6 +78,8 @@ export function SectionList<Row>({
   const initialIndex = items.findIndex(
     (item) => item.type === 'row' && getRowKey(item.row) === initialRowKey,
   );
+  const hasPaintedItems = useHasPainted(items.length > 0);
+  const isPartial = !hasPaintedItems && initialIndex === -1 && items.length > initialItemCount;
 
   useEffect(() => {
     if (scrollResetKey !== undefined) {
@@ -94,22 +105,23 @@ export function SectionList<Row>({
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={isPartial ? items.slice(0, initialItemCount) : items}
       initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={BATCH_OPTIONS}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={isPartial ? undefined : footer}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomPadding }}
       // With the default behaviour, a new first row is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={onEndReached}
+      onEndReached={isPartial ? undefined : onEndReached}
     />
   );
 }

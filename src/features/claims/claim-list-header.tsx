@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SearchField } from '@/components/ui/search-field';
@@ -7,7 +7,7 @@ import { CLAIM_STATUSES, STATUS_LABELS } from '@/lib/claim-status';
 import type { PickerOption } from '@/lib/services/types';
 
 import { DueDraftsNotice } from './due-drafts-notice';
-import type { ClaimsSummary } from './hooks';
+import { useClaimsSummary } from './hooks';
 import { useClaimListStore } from './list-store';
 import type { ClaimFilter } from './queries';
 import { TotalsCard } from './totals-card';
@@ -17,7 +17,8 @@ const FILTER_OPTIONS: PickerOption<ClaimFilter>[] = [
   ...CLAIM_STATUSES.map((status) => ({ value: status, label: STATUS_LABELS[status] })),
 ];
 
-export function ClaimListHeader({ summary }: { summary: ClaimsSummary | undefined }): ReactElement {
+export const ClaimListHeader = memo(function ClaimListHeader(): ReactElement {
+  const summary = useClaimsSummary().data;
   const { filter, isSearchOpen, searchText, setFilter, setSearchText } = useClaimListStore();
   const segment = filter === 'due' ? 'draft' : filter;
   const isNoticeRelevant = !isSearchOpen && (segment === 'all' || segment === 'draft');
@@ -47,4 +48,4 @@ export function ClaimListHeader({ summary }: { summary: ClaimsSummary | undefine
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { groupByMonth } from '@/components/month-sections';
@@ -38,6 +38,13 @@ function SwipeHint(): ReactElement {
   );
 }
 
+/** Without claims, the empty state has this action. */
+const AddClaimButton = memo(function AddClaimButton(): ReactElement | null {
+  const hasClaims = useClaimsSummary().data?.hasClaims;
+
+  return hasClaims ? <Fab label="Add claim" onPress={openNewClaimForm} /> : null;
+});
+
 export function ClaimList(): ReactElement {
   const { filter, isSearchOpen, searchText, setFilter } = useClaimListStore();
   const listQuery = useClaimList(filter, searchText.trim());
@@ -71,7 +78,7 @@ export function ClaimList(): ReactElement {
         sections={filter === 'due' ? [dueSection] : groupByMonth(rows)}
         getRowKey={(claim) => claim.id}
         renderRow={(claim) => <ClaimRow {...claim} variant="all" />}
-        header={<ClaimListHeader summary={summaryQuery.data} />}
+        header={<ClaimListHeader />}
         footer={rows.some((claim) => claim.status !== 'paid') ? <SwipeHint /> : undefined}
         emptyState={
           isLoading ? <ListSkeleton /> : <ClaimsEmptyState onAddClaim={openNewClaimForm} />
@@ -80,9 +87,7 @@ export function ClaimList(): ReactElement {
         scrollResetKey={isSearchOpen ? searchText : undefined}
         onEndReached={() => loadNextPage(listQuery)}
       />
-      {summaryQuery.data?.hasClaims && !isSearchOpen && (
-        <Fab label="Add claim" onPress={openNewClaimForm} />
-      )}
+      {!isSearchOpen && <AddClaimButton />}
     </>
   );
 }

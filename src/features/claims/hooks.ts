@@ -17,7 +17,7 @@ import {
   updateClaimStatus,
 } from './queries';
 
-export type ClaimsSummary = {
+type ClaimsSummary = {
   totals: StatusTotals;
   dueDrafts: DueDrafts | null;
   hasClaims: boolean;

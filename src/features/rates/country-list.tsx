@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -63,7 +63,7 @@ function CountryResults({
         <CountryRow
           country={country}
           rate={findDailyRate(catalog, country.code, date)}
-          onPress={() => onSelect(country.code)}
+          onSelect={onSelect}
         />
       )}
       header={searchText === '' ? header : undefined}
@@ -72,7 +72,7 @@ function CountryResults({
           icon={SearchX}
           tone="neutral"
           title="No country found"
-          message="Try its name, its capital or its two-letter code."
+          message="Try its name, capital or country code."
         />
       }
       bottomPadding={bottomPadding}
@@ -84,7 +84,6 @@ function CountryResults({
 export function CountryList(props: CountryListProps): ReactElement {
   const query = useCountryListData();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText.trim());
 
   return (
     <>
@@ -98,7 +97,7 @@ export function CountryList(props: CountryListProps): ReactElement {
       </View>
 
       {query.data ? (
-        <CountryResults {...props} {...query.data} searchText={deferredSearchText} />
+        <CountryResults {...props} {...query.data} searchText={searchText.trim()} />
       ) : (
         <ScreenScrollView>
           {query.isError ? (

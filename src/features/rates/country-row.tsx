@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CountryFlag } from '@/components/ui/country-flag';
@@ -14,7 +14,11 @@ import type { DailyRate } from './rate-lookup';
 /** Below this width, at the default text size, the badge goes under the rate instead of beside it. */
 const INLINE_BADGE_MIN_WIDTH = 375;
 
-type CountryRowProps = { country: Country; rate: DailyRate | undefined; onPress: () => void };
+type CountryRowProps = {
+  country: Country;
+  rate: DailyRate | undefined;
+  onSelect: (countryCode: string) => void;
+};
 
 function RateFigure({ rate }: { rate: DailyRate }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
@@ -30,7 +34,11 @@ function RateFigure({ rate }: { rate: DailyRate }): ReactElement {
   );
 }
 
-export function CountryRow({ country, rate, onPress }: CountryRowProps): ReactElement {
+export const CountryRow = memo(function CountryRow({
+  country,
+  rate,
+  onSelect,
+}: CountryRowProps): ReactElement {
   const localAmount = rate && formatLocalAmount(rate.dailyRatePence, country.code);
 
   return (
@@ -47,7 +55,7 @@ export function CountryRow({ country, rate, onPress }: CountryRowProps): ReactEl
           </Text>
         )
       }
-      onPress={onPress}
+      onPress={() => onSelect(country.code)}
     />
   );
-}
+});

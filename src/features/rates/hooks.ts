@@ -10,6 +10,7 @@ import { useServices } from '@/lib/services/context';
 import { type Country, findCountry } from './countries';
 import {
   deleteCustomRate,
+  findRateTableInfo,
   getRateCatalog,
   getRateTableSummary,
   listUserCountryCodes,
@@ -18,7 +19,11 @@ import {
 } from './queries';
 import type { RateCatalog } from './rate-lookup';
 
-export type CountryListData = { catalog: RateCatalog; userCountryCodes: string[] };
+export type CountryListData = {
+  catalog: RateCatalog;
+  userCountryCodes: string[];
+  isBuiltIn: boolean;
+};
 
 export type CountryRates = { catalog: RateCatalog; country: Country };
 
@@ -36,6 +41,7 @@ export function useCountryListData(): UseQueryResult<CountryListData> {
     queryFn: async () => ({
       catalog: await getRateCatalog(database),
       userCountryCodes: await listUserCountryCodes(database),
+      isBuiltIn: (await findRateTableInfo(database))?.isBuiltIn ?? true,
     }),
   });
 }

@@ -37,5 +37,5 @@ export function describeRateSource(
     return describeTableRate(tableRate);
   }
 
-  return 'The rate table has no figure for here today. Ask Unit HR for the daily rate, then add it.';
+  return 'The rate table has no current rate for this country. Ask Unit HR for it, then add it.';
 }

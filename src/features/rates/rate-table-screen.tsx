@@ -63,6 +63,15 @@ function RateTableDetail({ summary }: { summary: RateTableSummary }): ReactEleme
             {formatCount(summary.countryCount, 'country', 'countries')}
           </Text>
         </Card>
+        {!summary.isBuiltIn && (
+          <Button
+            label="Restore the built-in table"
+            variant="surface"
+            size="medium"
+            className="mt-3"
+            onPress={() => loadReplacement('builtIn')}
+          />
+        )}
 
         <SectionHeader title="Have newer rates?" />
         <Card className="gap-3">
@@ -92,13 +101,6 @@ function RateTableDetail({ summary }: { summary: RateTableSummary }): ReactEleme
           isBusy={isBusy}
           onPress={() => loadReplacement('file')}
         />
-        {!summary.isBuiltIn && (
-          <Button
-            label="Restore the built-in table"
-            variant="surface"
-            onPress={() => loadReplacement('builtIn')}
-          />
-        )}
       </ScreenFooter>
 
       <ReplaceTableSheet

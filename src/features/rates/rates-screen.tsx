@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { useToday } from '@/lib/today';
 
 import { CountryList } from './country-list';
-import { useRateTableSummary } from './hooks';
+import { useCountryListData } from './hooks';
 
 const BUILT_IN_GUIDANCE =
   'For guidance only. The UK rate is from JSP 752. Overseas figures are estimates until you add your unit’s rate.';
@@ -17,9 +17,14 @@ const BUILT_IN_GUIDANCE =
 const IMPORTED_GUIDANCE =
   'For guidance only. These rates are from the file that you imported. Check them with your unit.';
 
+function GuidanceNotice(): ReactElement {
+  const isBuiltIn = useCountryListData().data?.isBuiltIn;
+
+  return <Notice tone="info" message={isBuiltIn ? BUILT_IN_GUIDANCE : IMPORTED_GUIDANCE} />;
+}
+
 export function RatesScreen(): ReactElement {
   const today = useToday();
-  const isBuiltIn = useRateTableSummary().data?.isBuiltIn ?? true;
 
   return (
     <Screen>
@@ -35,7 +40,7 @@ export function RatesScreen(): ReactElement {
       />
       <CountryList
         date={today}
-        header={<Notice tone="info" message={isBuiltIn ? BUILT_IN_GUIDANCE : IMPORTED_GUIDANCE} />}
+        header={<GuidanceNotice />}
         onSelect={(countryCode) => router.navigate(`/rates/${countryCode}`)}
       />
     </Screen>

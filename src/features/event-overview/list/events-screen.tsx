@@ -107,6 +107,7 @@ function EventList(): ReactElement {
         getRowKey={({ event }) => event.id}
         renderRow={(summary) => <EventCard summary={summary} />}
         header={<BackupReminder />}
+        initialItemCount={6}
         bottomPadding={FAB_CLEARANCE}
         onEndReached={() => loadNextPage(finished)}
       />
