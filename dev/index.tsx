@@ -1,32 +1,31 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { deviceServices } from '@/device-services';
+import type { Services } from '@/lib/services/types';
 import { Root } from '@/root';
 
 import { readPreviewOptions } from './preview-options';
 import { createPreviewServices } from './preview-services';
 import { seedPreview } from './seed/seed-preview';
 
-function PhoneApp(): ReactElement {
-  return <Root services={deviceServices} />;
+function registerApp(services: Services): void {
+  registerRootComponent(() => <Root services={services} />);
 }
 
-function PreviewApp(): ReactElement | null {
-  const [options] = useState(readPreviewOptions);
-  const [services] = useState(() => createPreviewServices(options));
-  const [isSeeded, setIsSeeded] = useState(false);
+async function startPreview(): Promise<void> {
+  const options = readPreviewOptions();
+  const services = createPreviewServices(options);
 
-  useEffect(() => {
-    // The seed is written without the faults that the `fail` and `stall` options inject.
-    const seedServices = { ...services, database: deviceServices.database };
-    void seedPreview(seedServices, options).then(() => setIsSeeded(true));
-  }, [services, options]);
-
-  return isSeeded ? <Root services={services} /> : null;
+  // The seed is written without the faults that the `fail` and `stall` options inject.
+  await seedPreview({ ...services, database: deviceServices.database }, options);
+  registerApp(services);
 }
 
-registerRootComponent(Platform.OS === 'web' ? PreviewApp : PhoneApp);
+if (Platform.OS === 'web') {
+  void startPreview();
+} else {
+  registerApp(deviceServices);
+}

@@ -35,7 +35,8 @@ export const deviceServices: Services = {
   openSystemSettings: () => Linking.openSettings(),
   playHaptic: playDeviceHaptic,
   generateId: randomUUID,
-  createReceiptReader: createHttpReceiptReader,
+  // The arrow function delays the evaluation of axios until a receipt is read.
+  createReceiptReader: (options) => createHttpReceiptReader(options),
   DatePicker: NativeDatePicker,
   OptionPicker: NativeOptionPicker,
 };

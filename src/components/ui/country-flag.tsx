@@ -1,9 +1,12 @@
-import * as flags from 'country-flag-icons/string/1x1';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-const SVG_BY_COUNTRY_CODE: Record<string, string | undefined> = flags;
+type SvgByCountryCode = Record<string, string | undefined>;
+
+// The package's `require` export is one module. Its `import` export evaluates one for each flag.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const SVG_BY_COUNTRY_CODE = require('country-flag-icons/string/1x1') as SvgByCountryCode;
 
 type CountryFlagProps = { countryCode: string; size?: number };
 

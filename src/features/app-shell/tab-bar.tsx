@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { MAX_DISPLAY_FONT_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
-import { TabPreloader } from './tab-preloader';
+import { IdlePreloader } from './idle-preloader';
 
 export const TABS = [
   { routeName: 'index', label: 'Events', icon: CalendarRange },
@@ -70,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           navigation={navigation}
         />
       ))}
-      <TabPreloader navigation={navigation} />
+      <IdlePreloader navigation={navigation} />
     </View>
   );
 }

@@ -4,14 +4,17 @@ import type { SqlValue } from '../database/database';
 
 const DATABASE_NAME = 'daysack.db';
 
+/** Overlaps the first render. If it fails, getStatement tries again and reports that error. */
+const launchConnection = openDatabaseAsync(DATABASE_NAME).catch(() => undefined);
+
 let connection: SQLiteDatabase | undefined;
 
 /** Values are always bound as parameters, so the number of distinct statements stays small. */
 const statementsBySql = new Map<string, SQLiteStatement>();
 
-/** Opens the connection on first use. createDatabase serialises calls, so it is opened once. */
+/** createDatabase serialises calls, so only one connection is opened. */
 async function getStatement(sql: string): Promise<SQLiteStatement> {
-  connection ??= await openDatabaseAsync(DATABASE_NAME);
+  connection ??= (await launchConnection) ?? (await openDatabaseAsync(DATABASE_NAME));
 
   const statement = statementsBySql.get(sql) ?? (await connection.prepareAsync(sql));
   statementsBySql.set(sql, statement);

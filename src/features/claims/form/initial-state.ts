@@ -12,7 +12,8 @@ import { formatPenceAsDecimal } from '@/lib/money';
 import type { Services } from '@/lib/services/types';
 
 import type { ClaimValues } from './claim-schema';
-import { type FormDraft, readFormDraft } from './form-draft';
+import { readFormDraft } from './form-draft';
+import type { FormDraft } from './form-draft-schema';
 import { findClaim } from './queries';
 
 export type InitialFormState = {
