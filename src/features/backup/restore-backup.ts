@@ -1,7 +1,6 @@
 import { installBuiltInRates } from '@/features/rates/built-in-rates';
-import { findUnreferencedFileNames } from '@/features/receipts/queries';
+import { deleteUnreferencedFiles } from '@/features/receipts/file-cleanup';
 import { clearReadings } from '@/features/receipts/reading-store';
-import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { Timestamp } from '@/lib/calendar-date';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
 import { getReceiptsDirectoryUri, getReceiptUri } from '@/lib/receipt-uri';
@@ -37,13 +36,6 @@ function planImageMoves(
   }
 
   return { receipts, moves };
-}
-
-async function deleteUnreferencedImages(
-  { database, fileStore }: Services,
-  fileNames: string[],
-): Promise<void> {
-  await deleteReceiptFiles(fileStore, await findUnreferencedFileNames(database, fileNames));
 }
 
 async function finishRestore(
@@ -88,7 +80,7 @@ export async function restoreBackup(
     await replaceTables(database, { ...backup.tables, receipts });
   } catch (error) {
     const addedFileNames = moves.map((move) => move.fileName);
-    await Promise.allSettled([deleteUnreferencedImages(services, addedFileNames)]);
+    await Promise.allSettled([deleteUnreferencedFiles(services, addedFileNames)]);
     throw error;
   } finally {
     await discardExtractedFiles(fileStore);
@@ -98,6 +90,6 @@ export async function restoreBackup(
   // The restore has committed, so a later failure must not be reported as a failed restore.
   await Promise.allSettled([
     finishRestore(services, backup.exportedAt),
-    deleteUnreferencedImages(services, oldFileNames),
+    deleteUnreferencedFiles(services, oldFileNames),
   ]);
 }

@@ -10,7 +10,7 @@ const CLEANUP_DELAY_MS = 3000;
 /** Keeps each statement short, because a screen's query waits for the one in progress. */
 const FILES_PER_BATCH = 500;
 
-async function deleteUnreferencedFiles(
+export async function deleteUnreferencedFiles(
   { database, fileStore }: Services,
   fileNames: string[],
 ): Promise<void> {

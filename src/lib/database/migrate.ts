@@ -26,6 +26,9 @@ export async function migrateDatabase(
 
   await database.run(sql`PRAGMA journal_mode = WAL`);
 
+  // At most 32 MB. With the default 2 MB, a restore reads and writes each index page many times.
+  await database.run(sql`PRAGMA cache_size = -32000`);
+
   // A migration can rebuild a table. With foreign keys on, dropping the old one deletes child rows.
   await database.run(sql`PRAGMA foreign_keys = OFF`);
 
