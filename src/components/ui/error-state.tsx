@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/lib/navigation';
 
+import { useAnnouncement } from './announcement';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 
@@ -15,6 +16,8 @@ export function ErrorState({
   message = 'Nothing has been changed or lost. Try again.',
   onRetry,
 }: ErrorStateProps): ReactElement {
+  useAnnouncement(title);
+
   return (
     <EmptyState icon={TriangleAlert} tone="danger" title={title} message={message}>
       <Button label="Retry" icon={RotateCw} onPress={() => onRetry()} />
