@@ -37,8 +37,10 @@ export async function refreshQueries(queryClient: QueryClient): Promise<void> {
     return queryKeys.some((queryKey) => matchQuery({ queryKey }, query));
   }
 
-  await queryClient.invalidateQueries({ predicate: hasPriority });
-  await queryClient.invalidateQueries({ predicate: (query) => !hasPriority(query) });
+  // Every result is marked stale at once, so that no screen opens with one from before the write.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  await queryClient.refetchQueries({ type: 'active', predicate: hasPriority });
+  await queryClient.refetchQueries({ type: 'active', predicate: (query) => !hasPriority(query) });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildClaim, buildEvent } from '@dev/seed/factories';
 
@@ -46,3 +46,21 @@ it('undoes only the claims that "Mark all submitted" changed', async () => {
 
   expect(await screen.findByText('Draft · £24.00')).toBeOnTheScreen();
 });
+
+it.each([
+  [0, 'Submitted · £29.00'],
+  [1000, 'Paid · £29.00'],
+])(
+  'after "Mark all submitted" and a second tap %i ms later, shows "%s"',
+  async (delayMs, expectedTitle) => {
+    await openEvent(2);
+    await pressButton('Mark all submitted');
+    await screen.findByText('Submitted · £29.00');
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+
+    await pressButton('Mark all paid');
+    await act(() => jest.runOnlyPendingTimersAsync());
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  },
+);

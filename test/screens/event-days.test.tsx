@@ -8,7 +8,7 @@ const DAYS_URL = '/events/exercise/days';
 it('shows how far a day is above the rate', async () => {
   await openEvent(DAYS_URL, {}, [{ amountPence: 1490 }]);
 
-  expect(await screen.findByText('£14.90 · £4.90 above the rate')).toBeOnTheScreen();
+  expect(await screen.findByText('£14.90 · £4.90 over')).toBeOnTheScreen();
 });
 
 it('removes a day’s allowance when meals are provided', async () => {
@@ -20,22 +20,22 @@ it('removes a day’s allowance when meals are provided', async () => {
 });
 
 it.each([
-  ['Set all days', '5 days'],
-  ['Clear all', '0 days'],
-])('%s gives %s with meals provided', async (buttonName, expectedText) => {
+  ['Set all days', 5],
+  ['Clear all', 0],
+])('%s gives %i days with meals provided', async (buttonName, expectedDayCount) => {
   await openEvent(DAYS_URL, { excludedDates: ['2027-01-07'] });
 
   await pressButton(buttonName);
 
-  expect(await screen.findByLabelText(`Meals provided: ${expectedText}`)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(`Days fed: ${expectedDayCount}`)).toBeOnTheScreen();
 });
 
 it('undoes a change to all days', async () => {
   await openEvent(DAYS_URL, { excludedDates: ['2027-01-07'] });
   await pressButton('Set all days');
-  await screen.findByLabelText('Meals provided: 5 days');
+  await screen.findByLabelText('Days fed: 5');
 
   await pressButton('Undo');
 
-  expect(await screen.findByLabelText('Meals provided: 1 day')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Days fed: 1')).toBeOnTheScreen();
 });

@@ -7,3 +7,6 @@ export type FormField<Value> = {
 export function getFieldError<Value>(field: FormField<Value>): string | undefined {
   return field.state.meta.errors[0]?.message;
 }
+
+/** A field's `defaultMeta`. Submission marks every other field as touched, which renders it again. */
+export const TOUCHED_META = { isTouched: true };

@@ -34,7 +34,7 @@ export function PickerRow({
     <View>
       <Touchable
         aria-label={`${label}: ${valueText}`}
-        className="min-h-13 flex-row items-center gap-2 px-4 py-2"
+        className="min-h-13 flex-row items-center gap-2 px-4 py-3.5"
         onPress={onPress}
       >
         <Text color="text-muted" className="max-w-1/2 pr-1">
@@ -46,7 +46,6 @@ export function PickerRow({
             <Text
               weight="medium"
               color={isPlaceholder ? 'text-muted' : 'text'}
-
               className="shrink text-right"
             >
               {valueText}

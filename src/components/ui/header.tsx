@@ -40,7 +40,6 @@ export function StackHeader({ title, action, onClose }: StackHeaderProps): React
         role="heading"
         size={title.length > LONG_TITLE_LENGTH ? 'secondary' : 'heading'}
         weight="semibold"
-
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         className="flex-1 text-center"
       >

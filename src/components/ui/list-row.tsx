@@ -33,7 +33,7 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         {typeof title === 'string' ? (
-          <Text weight="medium" numberOfLines={2}>
+          <Text weight="medium" numberOfLines={3}>
             {title}
           </Text>
         ) : (

@@ -25,7 +25,7 @@ function ClaimSubtitle({ variant, ...claim }: ClaimRowProps): ReactElement {
       {summary}
       {warnings.map(({ text, color }, index) => (
         <Fragment key={text}>
-          {index === 0 && variant === 'event' ? ' · ' : '\n'}
+          {index === 0 && variant === 'all' ? '\n' : ' · '}
           <Text size="secondary" weight="medium" color={color}>
             {text}
           </Text>

@@ -2,12 +2,18 @@ import type { Allowance } from '@/features/events/allowance';
 import { formatLocalAmount } from '@/features/rates/exchange-rates';
 import { formatPence } from '@/lib/money';
 
-/** "Left today", with the local-currency figure while something is left. */
+/** An overspend reads "£4.50 over", which "Left today" would contradict. */
+export function getTodayLabel(todayRemainingPence: number): string {
+  return todayRemainingPence < 0 ? 'Today' : 'Left today';
+}
+
+/** Adds the local-currency figure to the label while something is left. */
 export function formatTodayLabel(todayRemainingPence: number, countryCode: string): string {
+  const label = getTodayLabel(todayRemainingPence);
   const localAmount =
     todayRemainingPence > 0 ? formatLocalAmount(todayRemainingPence, countryCode) : null;
 
-  return localAmount === null ? 'Left today' : `Left today · about ${localAmount}`;
+  return localAmount === null ? label : `${label} · about ${localAmount}`;
 }
 
 /** Returns a caution when less is left for the whole event than for today, and otherwise null. */

@@ -18,7 +18,8 @@ import { loadNextPage } from '@/lib/paged-query';
 import { useToday } from '@/lib/today';
 
 import { formatCountryAndDates } from './event-text';
-import { useEvents, useEventSummary } from './hooks';
+import { useEvents } from './hooks';
+import { useEventSummary } from './use-event-summary';
 
 const NO_EVENT_LABEL = 'No event';
 

@@ -3,6 +3,7 @@ import { type CalendarDate, countDaysBetween } from '@/lib/calendar-date';
 import { formatCount } from '@/lib/count-format';
 import type { EventRecord } from '@/lib/database/schema/events';
 import { formatDateRange } from '@/lib/date-format';
+import { formatInteger } from '@/lib/decimal';
 
 import { countEventDays, type EventDates } from './event-dates';
 
@@ -19,7 +20,7 @@ export function formatEventProgress(event: EventDates, today: CalendarDate): str
 
   const elapsedDayCount = countDaysBetween(event.startDate, today);
   if (elapsedDayCount >= 0) {
-    return `Day ${elapsedDayCount + 1} of ${countEventDays(event)}`;
+    return `Day ${formatInteger(elapsedDayCount + 1)} of ${formatInteger(countEventDays(event))}`;
   }
 
   return elapsedDayCount === -1 ? 'Tomorrow' : `In ${formatCount(-elapsedDayCount, 'day')}`;

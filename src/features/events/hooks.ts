@@ -2,12 +2,14 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui/toast';
 import { getRateCatalog } from '@/features/rates/queries';
 import type { RateCatalog } from '@/features/rates/rate-lookup';
+import type { QueryRunner } from '@/lib/database/database';
 import type { EventRecord } from '@/lib/database/schema/events';
 import { type PagedQuery, usePagedQuery } from '@/lib/paged-query';
 import { useServices } from '@/lib/services/context';
@@ -26,7 +28,6 @@ import {
 import {
   type EventSummary,
   findEvent,
-  getEventSummary,
   listEvents,
   listFinishedEvents,
   listOverlappingEvents,
@@ -34,18 +35,6 @@ import {
 } from './queries';
 
 type EventWithRates = { event: EventRecord; catalog: RateCatalog };
-
-/** Resolves to null when eventId is null or the event does not exist. */
-export function useEventSummary(eventId: string | null): UseQueryResult<EventSummary | null> {
-  const { database } = useServices();
-  const unfinishedEvents = useUnfinishedEvents().data;
-
-  return useQuery({
-    queryKey: ['events', 'summary', eventId],
-    placeholderData: unfinishedEvents?.find(({ event }) => event.id === eventId),
-    queryFn: () => (eventId === null ? null : getEventSummary(database, eventId)),
-  });
-}
 
 export function useUnfinishedEvents(): UseQueryResult<EventSummary[]> {
   const { database } = useServices();
@@ -72,17 +61,25 @@ export function useEvents(): PagedQuery<EventRecord> {
   return usePagedQuery(['events', 'all'], (range) => listEvents(database, range));
 }
 
-export function useOverlappingEvents(
+export function getOverlapOptions(
+  runner: QueryRunner,
   { startDate, endDate }: EventDates,
+  ownEventId: string | null,
+): UseQueryOptions<EventRecord[]> {
+  return {
+    queryKey: ['events', 'overlapping', startDate, endDate, ownEventId],
+    queryFn: () => listOverlappingEvents(runner, { startDate, endDate }, ownEventId),
+    enabled: startDate <= endDate,
+  };
+}
+
+export function useOverlappingEvents(
+  dates: EventDates,
   ownEventId: string | null,
 ): UseQueryResult<EventRecord[]> {
   const { database } = useServices();
 
-  return useQuery({
-    queryKey: ['events', 'overlapping', startDate, endDate, ownEventId],
-    queryFn: () => listOverlappingEvents(database, { startDate, endDate }, ownEventId),
-    enabled: startDate <= endDate,
-  });
+  return useQuery(getOverlapOptions(database, dates, ownEventId));
 }
 
 export function useEventWithRates(eventId: string): UseQueryResult<EventWithRates | null> {

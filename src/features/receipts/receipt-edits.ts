@@ -64,7 +64,8 @@ export function getReceiptEdits(formId: string): ReceiptEdits | null {
 
 /** The receipts that the form shows, with the latest readings. */
 export function useFormReceipts(formId: string): ReceiptRecord[] {
-  const { kept, added } = useEditsStore((state) => state[formId] ?? NO_RECEIPT_EDITS);
+  const kept = useEditsStore((state) => (state[formId] ?? NO_RECEIPT_EDITS).kept);
+  const added = useEditsStore((state) => (state[formId] ?? NO_RECEIPT_EDITS).added);
   const readings = useReadingStore();
 
   return useMemo(() => applyReadings([...kept, ...added], readings), [kept, added, readings]);

@@ -6,9 +6,9 @@ import { Stat, StatRow } from '@/components/ui/stat';
 import { Text, type TextColor } from '@/components/ui/text';
 import type { LimitLevel } from '@/features/events/claim-limit';
 import { EstimateBadge } from '@/features/rates/rate-badge';
-import { formatBalance, formatPence, formatRemaining } from '@/lib/money';
+import { formatBalance, formatPence } from '@/lib/money';
 
-import { findLowestAllowance } from './projection';
+import { findLowestAllowance, getBalanceLabel } from './projection';
 import { useProjection } from './projection-context';
 
 const LEVEL_COLORS: Record<LimitLevel, TextColor> = {
@@ -29,12 +29,12 @@ export function BalanceCard(): ReactElement | null {
   return (
     <Card tone={isOver ? 'danger' : 'accent'} className="mt-3 gap-2">
       <StatRow>
-        {balances.map(({ scope, balancePence, level }) => (
+        {balances.map((balance) => (
           <Stat
-            key={scope}
-            label={`Left ${scope}`}
-            value={formatRemaining(balancePence)}
-            color={LEVEL_COLORS[level]}
+            key={balance.scope}
+            label={getBalanceLabel(balance)}
+            value={formatPence(Math.abs(balance.balancePence))}
+            color={LEVEL_COLORS[balance.level]}
           />
         ))}
       </StatRow>

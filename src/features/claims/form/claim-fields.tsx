@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { DateRow } from '@/components/form/date-row';
-import type { FormField } from '@/components/form/field';
+import { type FormField, TOUCHED_META } from '@/components/form/field';
 import { SelectRow } from '@/components/form/select-row';
 import { TextRow } from '@/components/form/text-row';
 import type { SchemaForm } from '@/components/form/use-form-controller';
@@ -36,10 +36,16 @@ export const ClaimFields = memo(function ClaimFields({
 }: ClaimFieldsProps): ReactElement {
   return (
     <RowGroup>
-      <form.Field name="eventId">{(field) => <EventPickerRow field={field} />}</form.Field>
-      <form.Field name="date">{(field) => <DateRow field={field} label="Date" />}</form.Field>
-      <form.Field name="category">{(field) => <CategoryRow field={field} />}</form.Field>
-      <form.Field name="description">
+      <form.Field name="eventId" defaultMeta={TOUCHED_META}>
+        {(field) => <EventPickerRow field={field} />}
+      </form.Field>
+      <form.Field name="date" defaultMeta={TOUCHED_META}>
+        {(field) => <DateRow field={field} label="Date" />}
+      </form.Field>
+      <form.Field name="category" defaultMeta={TOUCHED_META}>
+        {(field) => <CategoryRow field={field} />}
+      </form.Field>
+      <form.Field name="description" defaultMeta={TOUCHED_META}>
         {(field) => (
           <TextRow field={field} label="Description" placeholder="Optional" enterKeyHint="done" />
         )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { useFormController } from '@/components/form/use-form-controller';
+import { Deferred } from '@/components/ui/deferred';
 import { showToast } from '@/components/ui/toast';
 import { ReadingsCard } from '@/features/receipts/readings-card';
 import { useHasReceiptEdits, useReceiptFormId } from '@/features/receipts/receipt-edits';
@@ -20,8 +21,7 @@ import { DeleteClaimButton } from './delete-claim-button';
 import { FormDraftWriter } from './form-draft-writer';
 import type { InitialFormState } from './initial-state';
 import { ProjectionProvider } from './projection-context';
-import type { SaveResult } from './queries';
-import { useClaimActions } from './use-claim-actions';
+import { type SaveResult, useClaimActions } from './use-claim-actions';
 
 function finishSave({ overLimitPence }: SaveResult): void {
   navigateBack();
@@ -105,8 +105,10 @@ export function ClaimForm({ initialState }: { initialState: InitialFormState }):
           <ClaimFields form={form} savedClaim={savedClaim} />
           <DateNotice />
         </View>
-        <ReceiptsSection formId={formId} capture={capture} />
-        <BalanceCard />
+        <Deferred>
+          <ReceiptsSection formId={formId} capture={capture} />
+          <BalanceCard />
+        </Deferred>
       </ProjectionProvider>
       <FormDraftWriter form={form} formId={formId} claimId={claimId} isEnabled={hasStoredDraft} />
     </FormScreen>

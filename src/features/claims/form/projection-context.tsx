@@ -2,7 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 
 import type { SchemaForm } from '@/components/form/use-form-controller';
-import { useEventSummary } from '@/features/events/hooks';
+import { useEventSnapshot } from '@/features/events/use-event-summary';
 import type { ClaimRecord } from '@/lib/database/schema/claims';
 import type { EventRecord } from '@/lib/database/schema/events';
 import { parsePence } from '@/lib/money';
@@ -40,7 +40,7 @@ export function ProjectionProvider({
 }: ProjectionProviderProps): ReactElement {
   const today = useToday();
   const { eventId, date, category, amount } = useStore(form.store, (state) => state.values);
-  const savedSummary = useEventSummary(eventId).data ?? null;
+  const savedSummary = useEventSnapshot(eventId).data ?? null;
 
   const expense = { eventId, date, category, amountPence: parsePence(amount) ?? 0 };
   const summary = savedSummary && projectSummary(savedSummary, expense, savedClaim);

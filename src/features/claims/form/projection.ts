@@ -86,3 +86,12 @@ export function findLowestAllowance(balances: Balance[]): Balance | undefined {
 
   return allowances.sort((first, second) => first.balancePence - second.balancePence)[0];
 }
+
+/** "Left today", "Over for this event" or "Over the limit". */
+export function getBalanceLabel({ scope, balancePence }: Balance): string {
+  if (balancePence >= 0) {
+    return `Left ${scope}`;
+  }
+
+  return scope === LIMIT_SCOPE ? 'Over the limit' : `Over ${scope}`;
+}

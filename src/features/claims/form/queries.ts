@@ -1,16 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { getEventSummary } from '@/features/events/queries';
 import { listClaimReceipts, writeReceiptEdits } from '@/features/receipts/queries';
 import type { ReceiptEdits } from '@/features/receipts/receipt-edits';
 import type { Database, QueryRunner } from '@/lib/database/database';
 import { type ClaimRecord, claims } from '@/lib/database/schema/claims';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
-
-import { getOverLimitPence } from './projection';
-
-/** `overLimitPence` is the amount by which the claim's event now exceeds its limit, or 0. */
-export type SaveResult = { overLimitPence: number };
 
 export async function findClaim(runner: QueryRunner, claimId: string): Promise<ClaimRecord | null> {
   const [claim] = await runner.select().from(claims).where(eq(claims.id, claimId));
@@ -21,17 +15,13 @@ export function upsertClaim(
   database: Database,
   { id, ...columns }: ClaimRecord,
   receiptEdits: ReceiptEdits,
-): Promise<SaveResult> {
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction
       .insert(claims)
       .values({ id, ...columns })
       .onConflictDoUpdate({ target: claims.id, set: columns });
     await writeReceiptEdits(transaction, receiptEdits);
-
-    const summary =
-      columns.eventId === null ? null : await getEventSummary(transaction, columns.eventId);
-    return { overLimitPence: summary ? getOverLimitPence(summary) : 0 };
   });
 }
 

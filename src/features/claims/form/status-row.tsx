@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TOUCHED_META } from '@/components/form/field';
 import { SelectRow } from '@/components/form/select-row';
 import type { SchemaForm } from '@/components/form/use-form-controller';
 import { StatusBadge } from '@/components/status-badge';
@@ -32,7 +33,7 @@ export function StatusRow({ form, savedClaim }: StatusRowProps): ReactElement {
 
   return (
     <View>
-      <form.Field name="status">
+      <form.Field name="status" defaultMeta={TOUCHED_META}>
         {(field) => (
           <SelectRow
             field={field}

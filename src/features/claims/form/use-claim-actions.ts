@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { getSummaryOptions } from '@/features/events/use-event-summary';
 import { closeReceiptEdits, getReceiptEdits } from '@/features/receipts/receipt-edits';
 import { deleteReceiptFiles } from '@/features/receipts/receipt-files';
 import type { ReceiptRecord } from '@/lib/database/schema/receipts';
@@ -10,7 +11,11 @@ import { buildClaimRecord } from './claim-record';
 import type { ClaimInput } from './claim-schema';
 import { deleteFormDraft } from './form-draft';
 import type { InitialFormState } from './initial-state';
-import { deleteClaim, type SaveResult, upsertClaim } from './queries';
+import { getOverLimitPence, projectSummary } from './projection';
+import { deleteClaim, upsertClaim } from './queries';
+
+/** `overLimitPence` is the amount by which the claim's event now exceeds its limit, or 0. */
+export type SaveResult = { overLimitPence: number };
 
 type ClaimActions = {
   saveClaim: (input: ClaimInput) => Promise<SaveResult>;
@@ -25,7 +30,7 @@ type ClaimActions = {
 export function useClaimActions(formId: string, initialState: InitialFormState): ClaimActions {
   const { database, fileStore, flagStore, clock } = useServices();
   const queryClient = useQueryClient();
-  const { claimId } = initialState;
+  const { claimId, savedClaim } = initialState;
 
   function getAddedReceipts(): ReceiptRecord[] {
     return getReceiptEdits(formId)?.added ?? [];
@@ -46,11 +51,17 @@ export function useClaimActions(formId: string, initialState: InitialFormState):
     }
 
     const claim = buildClaimRecord(input, initialState, clock.getNow().toISOString());
-    const result = await upsertClaim(database, claim, edits);
+    const summary = await queryClient.fetchQuery(
+      getSummaryOptions(database, queryClient, claim.eventId),
+    );
+
+    await upsertClaim(database, claim, edits);
     void refreshQueries(queryClient);
     await closeForm(edits.removed);
 
-    return result;
+    return {
+      overLimitPence: summary ? getOverLimitPence(projectSummary(summary, claim, savedClaim)) : 0,
+    };
   }
 
   async function deleteSavedClaim(): Promise<void> {

@@ -27,7 +27,7 @@ function DaySpending({ spentPence, ratePence }: DaySpendingProps): ReactElement 
 
   const isOverspent = spentPence > ratePence;
   const overspendText =
-    ratePence === 0 ? 'No allowance' : `${formatPence(spentPence - ratePence)} above the rate`;
+    ratePence === 0 ? 'No allowance' : `${formatPence(spentPence - ratePence)} over`;
 
   return (
     <>

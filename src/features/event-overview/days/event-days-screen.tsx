@@ -6,10 +6,12 @@ import { StackHeader } from '@/components/ui/header';
 import { RecordLoader } from '@/components/ui/record-loader';
 import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { SectionList } from '@/components/ui/section-list';
+import { Text } from '@/components/ui/text';
 import { getRateOnDate } from '@/features/events/allowance';
 import { listEventDates } from '@/features/events/event-dates';
-import { useEventSummary, useUpdateExcludedDates } from '@/features/events/hooks';
+import { useUpdateExcludedDates } from '@/features/events/hooks';
 import type { EventSummary } from '@/features/events/queries';
+import { useEventSummary } from '@/features/events/use-event-summary';
 import { type CalendarDate, countDaysBetween } from '@/lib/calendar-date';
 import { useToday } from '@/lib/today';
 
@@ -40,24 +42,32 @@ function DayList({ event, subsistencePenceByDate }: EventSummary): ReactElement 
     [updateExcludedDates],
   );
 
+  const opensAtToday =
+    today <= endDate && countDaysBetween(startDate, today) > MAX_DAYS_BEFORE_SCROLL;
+
   return (
-    <SectionList
-      sections={sections}
-      getRowKey={({ date }) => date}
-      renderRow={({ date }) => (
-        <DayRow
-          date={date}
-          spentPence={subsistencePenceByDate[date] ?? 0}
-          ratePence={getRateOnDate(event, date)}
-          onMealsProvidedChange={setMealsProvided}
-        />
+    <>
+      {opensAtToday && (
+        <Text size="secondary" color="text-muted" className="px-4 pb-2 text-center">
+          Switch on the days when you are fed
+        </Text>
       )}
-      header={<MealsSummaryCard event={event} />}
-      initialRowKey={
-        countDaysBetween(startDate, today) > MAX_DAYS_BEFORE_SCROLL ? today : undefined
-      }
-      bottomPadding={bottomPadding}
-    />
+      <SectionList
+        sections={sections}
+        getRowKey={({ date }) => date}
+        renderRow={({ date }) => (
+          <DayRow
+            date={date}
+            spentPence={subsistencePenceByDate[date] ?? 0}
+            ratePence={getRateOnDate(event, date)}
+            onMealsProvidedChange={setMealsProvided}
+          />
+        )}
+        header={<MealsSummaryCard event={event} />}
+        initialRowKey={opensAtToday ? today : undefined}
+        bottomPadding={bottomPadding}
+      />
+    </>
   );
 }
 

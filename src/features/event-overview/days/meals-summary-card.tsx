@@ -11,8 +11,8 @@ import { listEventDates } from '@/features/events/event-dates';
 import { useUpdateExcludedDates } from '@/features/events/hooks';
 import { EstimateBadge } from '@/features/rates/rate-badge';
 import type { CalendarDate } from '@/lib/calendar-date';
-import { formatCount } from '@/lib/count-format';
 import type { EventRecord } from '@/lib/database/schema/events';
+import { formatInteger } from '@/lib/decimal';
 import { formatPence } from '@/lib/money';
 
 export function MealsSummaryCard({ event }: { event: EventRecord }): ReactElement {
@@ -29,7 +29,7 @@ export function MealsSummaryCard({ event }: { event: EventRecord }): ReactElemen
     <Card className="gap-3">
       <StatRow>
         <StatTile label="Daily rate" value={formatPence(event.dailyRatePence)} />
-        <StatTile label="Meals provided" value={formatCount(excludedDayCount, 'day')} />
+        <StatTile label="Days fed" value={formatInteger(excludedDayCount)} />
         <StatTile label="Entitlement" value={formatPence(entitlementPence)} />
       </StatRow>
 

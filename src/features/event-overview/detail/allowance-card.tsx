@@ -19,14 +19,16 @@ import { useToday } from '@/lib/today';
 
 import { LimitBar, SpentCaption } from '../limit-bar';
 import { TodayCaution } from '../today-caution';
+import { getTodayLabel } from '../today-text';
 
 function TodayRemaining({ amountPence }: { amountPence: number }): ReactElement {
+  const label = getTodayLabel(amountPence);
   const amountText = formatRemaining(amountPence);
 
   return (
-    <View accessible role="group" aria-label={`Left today: ${amountText}`} className="pb-0.5">
+    <View accessible role="group" aria-label={`${label}: ${amountText}`} className="pb-0.5">
       <Text size="secondary" color="text-muted">
-        Left today
+        {label}
       </Text>
       <Text size="figure" weight="bold" color={amountPence < 0 ? 'danger' : 'accent'}>
         {amountText}
@@ -52,6 +54,7 @@ export function AllowanceCard({
     todayRemainingPence,
   } = allowance;
   const spending = { spentPence: subsistencePence, limitPence: entitlementPence };
+  const remainingLabel = remainingPence < 0 ? 'Allowance' : 'Allowance remaining';
 
   return (
     <Card className="gap-3.5">
@@ -70,10 +73,10 @@ export function AllowanceCard({
         <View
           accessible
           role="group"
-          aria-label={`Allowance remaining: ${formatRemaining(remainingPence)}`}
+          aria-label={`${remainingLabel}: ${formatRemaining(remainingPence)}`}
         >
           <Text size="secondary" color="text-muted">
-            Allowance remaining
+            {remainingLabel}
           </Text>
           <HeroAmount amountPence={remainingPence} />
         </View>
@@ -82,7 +85,7 @@ export function AllowanceCard({
       <TodayCaution allowance={allowance} />
 
       <LimitBar {...spending}>
-        <SpentCaption {...spending} suffix="subsistence claimed" />
+        <SpentCaption {...spending} suffix="on subsistence" />
         <Text size="secondary" color="text-muted">
           {formatEventProgress(event, today)}
         </Text>

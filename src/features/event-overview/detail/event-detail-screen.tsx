@@ -20,7 +20,7 @@ import { CardSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { ClaimRow } from '@/features/claims/claim-row';
 import type { ClaimListItem } from '@/features/claims/queries';
 import { useEventClaimSections } from '@/features/claims/use-event-claim-sections';
-import { useEventSummary } from '@/features/events/hooks';
+import { useEventSummary } from '@/features/events/use-event-summary';
 import { EventJourneys } from '@/features/mileage/event-journeys';
 import { loadNextPage, type PagedQuery } from '@/lib/paged-query';
 import { useRefreshPriority } from '@/lib/query-client';
@@ -78,7 +78,8 @@ export function EventDetailScreen(): ReactElement {
             renderRow={(claim) => <ClaimRow {...claim} variant="event" />}
             header={<EventFigures summary={summary} />}
             emptyState={<EmptyClaimList query={claimsQuery} />}
-            footer={<EventJourneys eventId={id} />}
+            footer={claimsQuery.isPending ? undefined : <EventJourneys eventId={id} />}
+            initialItemCount={3}
             onEndReached={() => loadNextPage(claimsQuery)}
           />
           <ScreenFooter>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -16,7 +16,11 @@ import { ClaimLimitCard } from './claim-limit-card';
 import { getEventWarnings } from './event-warnings';
 
 /** Everything on the event detail screen above its claims. */
-export function EventFigures({ summary }: { summary: EventSummary }): ReactElement {
+export const EventFigures = memo(function EventFigures({
+  summary,
+}: {
+  summary: EventSummary;
+}): ReactElement {
   const { event } = summary;
   const today = useToday();
   const allowance = calculateAllowance({ ...summary, today });
@@ -50,4 +54,4 @@ export function EventFigures({ summary }: { summary: EventSummary }): ReactEleme
       </View>
     </View>
   );
-}
+});

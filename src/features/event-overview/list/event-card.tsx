@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { formatPence } from '@/lib/money';
 import { useToday } from '@/lib/today';
 
 import { TodayAllowance } from './today-allowance';
+import { useOpenEvent } from './use-open-event';
 import { BalanceCaption, LimitBar, type Spending, SpentCaption } from '../limit-bar';
 import { TodayCaution } from '../today-caution';
 
@@ -85,10 +85,7 @@ export const EventCard = memo(function EventCard({
   const { event } = summary;
   const today = useToday();
   const allowance = calculateAllowance({ ...summary, today });
-
-  function openEvent(): void {
-    router.navigate(`/events/${event.id}`);
-  }
+  const openEvent = useOpenEvent(event);
 
   // The whole card takes a tap. Screen readers use the heading, so that Add claim stays reachable.
   return (

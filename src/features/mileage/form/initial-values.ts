@@ -9,7 +9,7 @@ import { reverseRoute } from './known-routes';
 import { formatMilesAsDecimal } from '../distance';
 import { formatMmaRate } from '../mma';
 
-/** With a source journey, `create` repeats it today and `createReturn` reverses it. */
+/** With a source journey, `create` repeats it and `createReturn` reverses it. */
 export type JourneyFormMode = 'create' | 'createReturn' | 'edit';
 
 export function formatDefaultMmaRate(vehicle: VehicleRecord | undefined): string {
@@ -35,12 +35,12 @@ function toFormValues(journey: JourneyRecord): JourneyFormValues {
 
 function createBlankValues(
   { vehicles, history }: JourneyFormData,
-  today: CalendarDate,
+  defaultDate: CalendarDate,
 ): JourneyFormValues {
   const vehicle = vehicles.find(({ id }) => id === history.lastVehicleId) ?? vehicles[0];
 
   return {
-    date: today,
+    date: defaultDate,
     purpose: '',
     fromLocation: '',
     startPostcode: '',
@@ -58,16 +58,16 @@ function createBlankValues(
 export function getInitialValues(
   mode: JourneyFormMode,
   data: JourneyFormData,
-  today: CalendarDate,
+  defaultDate: CalendarDate,
 ): JourneyFormValues {
   const { journey } = data;
   if (journey === undefined) {
-    return createBlankValues(data, today);
+    return createBlankValues(data, defaultDate);
   }
 
   switch (mode) {
     case 'create':
-      return toFormValues({ ...journey, date: today, eventId: null, status: 'draft' });
+      return toFormValues({ ...journey, date: defaultDate, eventId: null, status: 'draft' });
     case 'createReturn':
       return toFormValues({ ...reverseRoute(journey), status: 'draft' });
     case 'edit':
