@@ -51,7 +51,7 @@ function EmptyLog({ taxYear }: { taxYear: TaxYear }): ReactElement {
       <EmptyState
         icon={Route}
         title="Nothing to export yet"
-        message={`You have no journeys from\n${formatDocumentPeriod(getTaxYearRange(taxYear))}. Add one, or go back and choose another year.`}
+        message={`You have no journeys from\n${formatDocumentPeriod(getTaxYearRange(taxYear))}.\nAdd one, or choose another year.`}
       >
         <AddJourneyButton taxYear={taxYear} />
       </EmptyState>
