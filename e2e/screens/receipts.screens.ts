@@ -7,7 +7,6 @@ import type { Seed } from '@dev/seed/seed';
 import { openApp, test } from '../support/app';
 import { captureScreen, captureScrolledScreen, captureSheet } from '../support/capture';
 import { getButton, getVisibleText, pressButton } from '../support/controls';
-import { waitForIdle } from '../support/idle';
 import { addReceipts, launchPicker, READER_SEED } from '../support/receipts';
 
 const GBP_READING = { aiState: 'done', aiTotalHundredths: 1840, aiCurrency: 'GBP' } as const;
@@ -100,9 +99,8 @@ for (const source of ['camera', 'library']) {
 
     await captureSheet(page, `receipts-${source}-denied`, async () => {
       await pressButton(page, 'Add receipt');
-      // A click while the sheet is opening scrolls its container, which displaces the sheet.
-      await waitForIdle(page);
-      await pressButton(page, new RegExp(`^${source}`, 'i'));
+      // click() scrolls its target into view, which displaces a sheet that is still opening.
+      await getButton(page, new RegExp(`^${source}`, 'i')).dispatchEvent('click');
     });
   });
 }
