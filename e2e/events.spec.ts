@@ -24,6 +24,7 @@ test('acceptance check 2: a new event takes the table rate and counts its days',
   const countryPicker = await openPicker(page, 'Country');
   await countryPicker.getByRole('searchbox').fill('Germany');
   await pressButton(page, /^Germany/);
+  await countryPicker.waitFor({ state: 'detached' });
   await pickDate(page, 'Start date', '2027-03-01');
   await pickDate(page, 'End date', '2027-03-05');
   await pressButton(page, 'Save event');
