@@ -17,6 +17,8 @@ import { GUTTER, useBottomPadding } from './screen';
 import { useSheetRegistration } from './sheet-provider';
 import { Text } from './text';
 
+const CLOSED_INDEX = -1;
+
 type SheetProps = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -40,6 +42,7 @@ function SheetHandle(): ReactElement {
 
 function SheetModal({ isOpen, title, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
+  const [snapIndex, setSnapIndex] = useState(CLOSED_INDEX);
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
 
@@ -55,6 +58,13 @@ function SheetModal({ isOpen, title, onClose, children }: SheetProps): ReactElem
     return () => modal?.close();
   }, [isOpen]);
 
+  // The library ignores close() until it has measured the sheet, and then opens it.
+  useEffect(() => {
+    if (!isOpen && snapIndex !== CLOSED_INDEX) {
+      modalRef.current?.close();
+    }
+  }, [isOpen, snapIndex]);
+
   useAndroidBack(isOpen, onClose);
   useSheetRegistration(isOpen);
 
@@ -69,6 +79,7 @@ function SheetModal({ isOpen, title, onClose, children }: SheetProps): ReactElem
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={(index) => setSnapIndex(index)}
       onDismiss={onClose}
     >
       <BottomSheetScrollView>
