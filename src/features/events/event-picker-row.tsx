@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { FormField } from '@/components/form/field';
 import { PickerRow } from '@/components/form/picker-row';
-import { RowGroup } from '@/components/ui/card';
 import { CountryFlag } from '@/components/ui/country-flag';
 import { ErrorState } from '@/components/ui/error-state';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -39,7 +38,7 @@ function EventOptions({ selectedEventId, onSelect }: EventOptionsProps): ReactEl
       layout="spaced"
       getRowKey={(event) => event.id}
       renderRow={(event) => (
-        <RowGroup>
+        <View className="rounded-card bg-surface p-1">
           <OptionRow
             title={event.name}
             subtitle={formatCountryAndDates(event, today)}
@@ -47,18 +46,16 @@ function EventOptions({ selectedEventId, onSelect }: EventOptionsProps): ReactEl
             isSelected={event.id === selectedEventId}
             onPress={() => onSelect(event.id)}
           />
-        </RowGroup>
+        </View>
       )}
       header={
-        <View className="pb-3">
-          <RowGroup>
-            <OptionRow
-              title={NO_EVENT_LABEL}
-              leading={<IconTile icon={CalendarOff} />}
-              isSelected={selectedEventId === null}
-              onPress={() => onSelect(null)}
-            />
-          </RowGroup>
+        <View className="mb-3 rounded-card bg-surface p-1">
+          <OptionRow
+            title={NO_EVENT_LABEL}
+            leading={<IconTile icon={CalendarOff} />}
+            isSelected={selectedEventId === null}
+            onPress={() => onSelect(null)}
+          />
         </View>
       }
       emptyState={

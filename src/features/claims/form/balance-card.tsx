@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Stat, StatRow } from '@/components/ui/stat';
+import { Stat } from '@/components/ui/stat';
 import { Text, type TextColor } from '@/components/ui/text';
 import type { LimitLevel } from '@/features/events/claim-limit';
 import { EstimateBadge } from '@/features/rates/rate-badge';
@@ -28,7 +28,7 @@ export function BalanceCard(): ReactElement | null {
 
   return (
     <Card tone={isOver ? 'danger' : 'accent'} className="mt-3 gap-2">
-      <StatRow>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         {balances.map((balance) => (
           <Stat
             key={balance.scope}
@@ -37,7 +37,7 @@ export function BalanceCard(): ReactElement | null {
             color={LEVEL_COLORS[balance.level]}
           />
         ))}
-      </StatRow>
+      </View>
       {expense.category === 'subsistence' && event.rateLabel === 'estimate' && (
         <View className="flex-row flex-wrap items-center gap-2">
           <Text size="caption" color="text-muted">
