@@ -2,6 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcement';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/lib/services/context';
@@ -16,6 +17,7 @@ export function OnboardingScreen(): ReactElement {
   const { flagStore, clock } = useServices();
   const isOnboarded = useFlag('onboardedAt') !== null;
   const [stepNumber, setStepNumber] = useState<1 | 2>(1);
+  const stepText = `Step ${stepNumber} of 2`;
 
   // A restore sets the flag from another screen, so this waits for focus.
   useFocusEffect(
@@ -26,6 +28,7 @@ export function OnboardingScreen(): ReactElement {
     }, [isOnboarded]),
   );
 
+  useAnnouncement(stepText);
   useAndroidBack(stepNumber === 2, () => setStepNumber(1));
 
   function finishOnboarding(): void {
@@ -39,8 +42,8 @@ export function OnboardingScreen(): ReactElement {
         <Text size="figure" weight="bold" className="grow">
           Daysack
         </Text>
-        <Text size="secondary" color="text-muted" aria-live="polite" className="shrink">
-          Step {stepNumber} of 2
+        <Text size="secondary" color="text-muted" className="shrink">
+          {stepText}
         </Text>
       </View>
       {stepNumber === 1 ? (

@@ -42,7 +42,7 @@ function AiReadingForm({ setup }: { setup: ReaderSetup }): ReactElement {
         )}
       </form.Field>
 
-      <View aria-live="polite" className="gap-3 pt-3">
+      <View className="gap-3 pt-3">
         {hasTrialOutcome && (
           <TrialNotice status={getReaderStatus(setup)} result={trial.data} error={trial.error} />
         )}

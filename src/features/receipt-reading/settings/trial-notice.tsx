@@ -1,7 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/components/ui/announcement';
+import { Notice, type NoticeProps } from '@/components/ui/notice';
 import { formatPence, formatPenceAsDecimal } from '@/lib/money';
 import { getUserMessage } from '@/lib/user-error';
 
@@ -28,13 +29,20 @@ function formatTotal(totalHundredths: number, currency: string | null): string {
   return `${formatPenceAsDecimal(totalHundredths)} ${currency ?? 'in an unknown currency'}`;
 }
 
+/** For the tones that Notice does not announce itself. */
+function AnnouncedNotice(props: NoticeProps): ReactElement {
+  useAnnouncement(props.message);
+
+  return <Notice {...props} />;
+}
+
 export function TrialNotice({ status, result, error }: TrialNoticeProps): ReactElement | null {
   if (error !== null) {
     const message = getUserMessage(error, 'Check that your phone has free space, then try again.');
     return <Notice tone="danger" title="Couldn’t try it" message={message} />;
   }
   if (status !== 'ready') {
-    return <Notice tone="info" message={NOT_READY_MESSAGES[status]} />;
+    return <AnnouncedNotice tone="info" message={NOT_READY_MESSAGES[status]} />;
   }
   if (result?.aiFailureReason) {
     const message = AI_FAILURE_MESSAGES[result.aiFailureReason];
@@ -42,7 +50,14 @@ export function TrialNotice({ status, result, error }: TrialNoticeProps): ReactE
   }
   if (result?.aiTotalHundredths) {
     const message = `The total was read as ${formatTotal(result.aiTotalHundredths, result.aiCurrency)}.`;
-    return <Notice tone="accent" icon={CircleCheck} title="Saved and working" message={message} />;
+    return (
+      <AnnouncedNotice
+        tone="accent"
+        icon={CircleCheck}
+        title="Saved and working"
+        message={message}
+      />
+    );
   }
 
   return null;
