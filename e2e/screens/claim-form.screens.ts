@@ -109,6 +109,12 @@ test('failed save', async ({ page }) => {
 });
 
 captureRoutes([
+  [
+    'claim-form-balance-error',
+    '/claims/new',
+    { seed: { events: [event] }, query: { eventId: event.id, fail: 'json_group_object' } },
+    'Tap to try again.',
+  ],
   ['claim-form-new', '/claims/new', { seed: { events: [event] } }, 'Left today'],
   ['claim-form-loading', '/claims/1', { query: { stall: 'from "claims"' } }, 'Edit claim'],
   ['claim-form-error', '/claims/1', { query: { fail: 'from "claims"' } }, 'Retry'],

@@ -60,6 +60,12 @@ captureRoutes([
   ['event-detail-deleted', '/events/deleted', {}, 'Go back'],
   ['event-detail-loading', '/events/event', { query: { stall: 'from "events"' } }, 'Event'],
   ['event-detail-error', '/events/event', { query: { fail: 'from "events"' } }, 'Retry'],
+  [
+    'event-detail-overlap-error',
+    '/events/event',
+    { ...shortTrip, query: { fail: '"events"."start_date" <=' } },
+    'Tap to try again.',
+  ],
   ['event-days', '/events/exercise/days', sample, 'Today'],
   ['event-days-meals-provided', '/events/event/days', overAllowance, 'Today'],
   ['event-form-new', '/events/new', {}, 'Save event'],

@@ -118,3 +118,27 @@ it('loads the event picker’s events with Retry', async () => {
 
   expect(await screen.findByRole('radio', { name: /^Ex Pine Marten/ })).toBeOnTheScreen();
 });
+
+it('loads the claim form’s balances when their error notice is pressed', async () => {
+  const { database } = await openWithFailure(`/claims/${SEED.claims[0].id}`, 'json_group_object');
+  await screen.findByText('Couldn’t load what is left for this event');
+  database.clearFailures();
+
+  await pressButton(/^Couldn’t load what is left/);
+
+  expect(await screen.findByLabelText('Left for this event: £528.00')).toBeOnTheScreen();
+});
+
+it('reports a failed check for overlapping events', async () => {
+  await openWithFailure('/events/event', '"events"."start_date" <=');
+
+  expect(await screen.findByText('Couldn’t check for overlapping events')).toBeOnTheScreen();
+});
+
+it('warns before deleting an event whose claims cannot be counted', async () => {
+  await openWithFailure('/events/event/edit', 'from "claims"');
+
+  await pressButton('Delete event');
+
+  expect(screen.getByText(/^Its claims and receipts couldn’t be counted/)).toBeOnTheScreen();
+});

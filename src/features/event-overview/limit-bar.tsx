@@ -39,9 +39,11 @@ export function SpentCaption({
   suffix,
   size = 'secondary',
 }: Spending & { suffix: string; size?: 'body' | 'secondary' }): ReactElement {
+  const isOver = getLimitLevel(spentPence, limitPence) === 'over';
+
   return (
     <Text size="secondary" color="text-muted">
-      <Text size={size} weight="semibold" color={spentPence > limitPence ? 'danger' : 'text'}>
+      <Text size={size} weight="semibold" color={isOver ? 'danger' : 'text'}>
         {formatPence(spentPence)}
       </Text>{' '}
       {suffix}

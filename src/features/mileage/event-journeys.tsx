@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { formatInteger } from '@/lib/decimal';
 
@@ -20,12 +20,7 @@ export function EventJourneys({ eventId }: { eventId: string }): ReactElement | 
   if (isError) {
     return (
       <View className="pt-3">
-        <Notice
-          tone="danger"
-          title="Couldn’t load this event’s journeys"
-          message="Tap to try again."
-          onPress={() => refetch()}
-        />
+        <RetryNotice title="Couldn’t load this event’s journeys" onRetry={refetch} />
       </View>
     );
   }

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
 import { Icon } from '@/components/ui/icon';
-import { Notice } from '@/components/ui/notice';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
 import { MAX_DISPLAY_FONT_SCALE, Text } from '@/components/ui/text';
@@ -35,14 +35,7 @@ function TaxYearOptions({ onSelect }: { onSelect: (taxYear: TaxYear) => void }):
           />
         );
       })}
-      {isError && (
-        <Notice
-          tone="danger"
-          title="Couldn’t check for other years"
-          message="Tap to try again."
-          onPress={() => refetch()}
-        />
-      )}
+      {isError && <RetryNotice title="Couldn’t check for other years" onRetry={refetch} />}
     </>
   );
 }

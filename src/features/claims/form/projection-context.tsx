@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 
 import type { SchemaForm } from '@/components/form/use-form-controller';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { useEventSnapshot } from '@/features/events/use-event-summary';
 import type { ClaimRecord } from '@/lib/database/schema/claims';
 import type { EventRecord } from '@/lib/database/schema/events';
@@ -40,7 +41,8 @@ export function ProjectionProvider({
 }: ProjectionProviderProps): ReactElement {
   const today = useToday();
   const { eventId, date, category, amount } = useStore(form.store, (state) => state.values);
-  const savedSummary = useEventSnapshot(eventId).data ?? null;
+  const snapshotQuery = useEventSnapshot(eventId);
+  const savedSummary = snapshotQuery.data ?? null;
 
   const expense = { eventId, date, category, amountPence: parsePence(amount) ?? 0 };
   const summary = savedSummary && projectSummary(savedSummary, expense, savedClaim);
@@ -51,7 +53,17 @@ export function ProjectionProvider({
     overLimitPence: getOverLimitPence(summary),
   };
 
-  return <ProjectionContext value={projection}>{children}</ProjectionContext>;
+  return (
+    <ProjectionContext value={projection}>
+      {snapshotQuery.isError && (
+        <RetryNotice
+          title="Couldn’t load what is left for this event"
+          onRetry={snapshotQuery.refetch}
+        />
+      )}
+      {children}
+    </ProjectionContext>
+  );
 }
 
 /** The event's figures as they will be after the save. Null when the claim has no event. */
