@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { failPendingReadings } from '@/features/receipts/queries';
 import type { Database, QueryRunner } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/insert-rows';
+import { runWithoutIndexes } from '@/lib/database/run-without-indexes';
 import { readerSettings } from '@/lib/database/schema/reader-settings';
 
 import type { RecordCounts } from './record-counts';
@@ -50,12 +51,14 @@ export function readTables(database: Database): Promise<TableRows> {
 /** Replaces every row and turns AI reading off, in one transaction. */
 export function replaceTables(database: Database, tables: TableRows): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    for (const tableName of [...TABLE_NAMES].reverse()) {
-      await transaction.delete(BACKUP_TABLES[tableName]);
-    }
-    for (const tableName of TABLE_NAMES) {
-      await insertRows(transaction, BACKUP_TABLES[tableName], tables[tableName]);
-    }
+    await runWithoutIndexes(transaction, async () => {
+      for (const tableName of [...TABLE_NAMES].reverse()) {
+        await transaction.delete(BACKUP_TABLES[tableName]);
+      }
+      for (const tableName of TABLE_NAMES) {
+        await insertRows(transaction, BACKUP_TABLES[tableName], tables[tableName]);
+      }
+    });
 
     // A reading that was in progress at export never completes on this device.
     await failPendingReadings(transaction);
