@@ -41,7 +41,7 @@ export function DueDraftsNotice({ dueDrafts, onPress }: DueDraftsNoticeProps): R
       tone={dueDrafts.overdueCount > 0 ? 'danger' : 'warning'}
       icon={ClockAlert}
       title={getTitle(dueDrafts, useToday())}
-      message={`Submit each claim within ${SUBMISSION_PERIOD_DAYS} days.`}
+      message={`Submit within ${SUBMISSION_PERIOD_DAYS} days.`}
       onPress={onPress}
     />
   );
