@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
 import { Icon } from '@/components/ui/icon';
-import { RetryNotice } from '@/components/ui/retry-notice';
 import { OptionRow } from '@/components/ui/option-row';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { Sheet } from '@/components/ui/sheet';
 import { MAX_DISPLAY_FONT_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
