@@ -35,9 +35,10 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** The first cell's padding equals a divider, because FlashList ignores a 1-point height difference. */
 const getCellClassName = tv({
   base: 'overflow-hidden bg-surface',
-  variants: { isFirst: { true: 'rounded-t-card' }, isLast: { true: 'rounded-b-card' } },
+  variants: { isFirst: { true: 'rounded-t-card pt-px' }, isLast: { true: 'rounded-b-card' } },
 });
 
 type RowGroupCellProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
